@@ -1,0 +1,4 @@
+export default {
+  projects: ["<rootDir>/test/*/jest*.config.js"],
+  testTimeout: 60_000,
+};

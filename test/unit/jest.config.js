@@ -1,0 +1,3 @@
+import { createNodeProject } from "../support/createNodeProject.js";
+
+export default createNodeProject("unit");
