@@ -1,0 +1,26 @@
+import { VectorTile } from "@mapbox/vector-tile";
+import Pbf from "pbf";
+
+/**
+ * Returns the GeoJSON features of the vector tile in `bytes`, each with its layer's name in
+ * `properties.layerName`. `tilePath` is a path or URL that contains "<zoom>-<x>-<y>.".
+ */
+export function decodeTile(tilePath, bytes) {
+  const [, zoom, x, y] = tilePath.match(/(\d+)-(\d+)-(\d+)\.[^/\\]*$/).map(Number);
+  const { layers } = new VectorTile(new Pbf(bytes));
+  return Object.entries(layers).flatMap(([layerName, layer]) =>
+    Array.from({ length: layer.length }, (_, index) => {
+      const { geometry, properties } = layer.feature(index).toGeoJSON(x, y, zoom);
+      return { type: "Feature", geometry, properties: { ...properties, layerName } };
+    }),
+  );
+}
+
+/** Returns every vertex of a GeoJSON `geometry` as `{ lat, lng }`. */
+export function getVertices(geometry) {
+  const numbers = geometry.coordinates.flat(Infinity);
+  return Array.from({ length: numbers.length / 2 }, (_, index) => ({
+    lat: numbers[2 * index + 1],
+    lng: numbers[2 * index],
+  }));
+}
