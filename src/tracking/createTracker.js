@@ -1,0 +1,80 @@
+import { createStore } from "zustand/vanilla";
+import { HOUR_MS, SECOND_MS } from "../../functions/domain/time.js";
+import { withTimeout } from "../utils/withTimeout.js";
+import { logFailure } from "./errors.js";
+import { getPublicState, publishChangedSlices } from "./publicState.js";
+import { createSessionManager } from "./sessionManager.js";
+import { INITIAL_SESSION_STATE } from "./sessionState.js";
+
+// Android releases the job that delivers a background position after 15 s.
+const BACKGROUND_TASK_TIMEOUT_MS = 10 * SECOND_MS;
+
+// Auth starts signed out both when secure storage is briefly unreadable and when the sign-in was
+// revoked. Only the duration tells them apart.
+const MAX_SIGNED_OUT_DURATION_MS = HOUR_MS;
+
+/** Owns the own Share and SosSession, the location permission and all uploads. */
+export function createTracker({ firebase, device, getNotificationText }) {
+  const store = createStore(() => getPublicState(INITIAL_SESSION_STATE, Date.now()));
+  const onStateChange = (state) => publishChangedSlices(store, getPublicState(state, Date.now()));
+  const sessions = createSessionManager({ firebase, device, getNotificationText, onStateChange });
+  const { runInSession } = sessions;
+
+  async function processBackgroundPositions(positions) {
+    const session = await sessions.restoreSession();
+    if (!session) return;
+    for (const position of positions) session.handlePosition(position);
+    // The OS delivers no position when the task fails, as it does after a permission is revoked.
+    if (positions.length === 0) await session.refreshPermission();
+    await session.waitUntilIdle();
+
+    const { signedOutAtMs } = session.getState();
+    if (signedOutAtMs !== null && Date.now() - signedOutAtMs > MAX_SIGNED_OUT_DURATION_MS) {
+      await sessions.stopSession();
+    }
+  }
+
+  async function recordPermission(permission) {
+    const session = sessions.getOpenSession();
+    if (session) await session.handlePermission(permission);
+    else publishChangedSlices(store, { permission });
+    return permission;
+  }
+
+  return {
+    store,
+    start: sessions.startSession,
+    stop: sessions.stopSession,
+    detach: sessions.detachUi,
+
+    /** Needs no `start()`, and never rejects: an unsent position stays queued for the next call. */
+    handleBackgroundPositions: (positions) =>
+      withTimeout(processBackgroundPositions(positions), BACKGROUND_TASK_TIMEOUT_MS).catch(
+        (error) => logFailure("handleBackgroundPositions", error),
+      ),
+
+    refreshPermission: () => device.location.getPermission().then(recordPermission),
+    requestForegroundPermission: () =>
+      device.location.requestForegroundPermission().then(recordPermission),
+    requestBackgroundPermission: () =>
+      device.location.requestBackgroundPermission().then(recordPermission),
+    refreshOwnPosition: async () => (await sessions.waitForSession())?.refreshOwnPosition() ?? null,
+    refreshNotificationText: async () => sessions.getOpenSession()?.refreshNotificationText(),
+
+    // These need the network, and reject on failure.
+    activateSharing: (settings) => runInSession((session) => session.activateSharing(settings)),
+    setShareExpiry: (expiresAtMs) => runInSession((session) => session.setShareExpiry(expiresAtMs)),
+    addViewer: (memberId) => runInSession((session) => session.addViewer(memberId)),
+    addSosRecipient: (memberId) => runInSession((session) => session.addSosRecipient(memberId)),
+    prepareSignOut: () => runInSession((session) => session.prepareSignOut()),
+
+    // These resolve once stored, and are delivered when the network allows.
+    pauseSharing: () => runInSession((session) => session.pauseSharing()),
+    removeViewer: (memberId, options) =>
+      runInSession((session) => session.removeViewer(memberId, options)),
+    removeSosRecipient: (memberId) =>
+      runInSession((session) => session.removeSosRecipient(memberId)),
+    startSos: () => runInSession((session) => session.startSos()),
+    cancelSos: () => runInSession((session) => session.cancelSos()),
+  };
+}

@@ -1,0 +1,13 @@
+/** Returns an Error with a `code`, like the errors of the Firebase SDK. */
+export function createCodedError(code, message) {
+  return Object.assign(new Error(message), { code });
+}
+
+export function isPermissionDenied(error) {
+  return error.code === "permission-denied";
+}
+
+/** Logs a failure that has no caller to report it to. */
+export function logFailure(operationName, error) {
+  console.warn(`${operationName} failed: ${error.message}`);
+}

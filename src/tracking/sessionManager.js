@@ -1,0 +1,60 @@
+import { stopAllBackgroundUpdates } from "./locationUpdates.js";
+import { openSession } from "./openSession.js";
+import { createSerialQueue } from "./serialQueue.js";
+import { INITIAL_SESSION_STATE } from "./sessionState.js";
+
+// Lets a background launch queue a position before Auth has restored the sign-in.
+const TRACKED_UID_KEY = "trackedUid";
+
+/** Holds the one open session, which the UI and the background task share. */
+export function createSessionManager(dependencies) {
+  const { device, onStateChange } = dependencies;
+  const lifecycleQueue = createSerialQueue();
+  let session = null;
+
+  async function closeSession() {
+    const closingSession = session;
+    session = null;
+    // The OS keeps location updates registered across launches, so they can run with no session.
+    await (closingSession ? closingSession.close() : stopAllBackgroundUpdates(device));
+    onStateChange(INITIAL_SESSION_STATE);
+    await device.storage.removeItem(TRACKED_UID_KEY);
+  }
+
+  async function openUiSession(uid) {
+    if (session && session.uid !== uid) await closeSession();
+    session ??= await openSession({ ...dependencies, uid });
+    await session.attachUi();
+    await device.storage.setItem(TRACKED_UID_KEY, uid);
+  }
+
+  async function openStoredSession() {
+    if (session) return session;
+    const uid = await device.storage.getItem(TRACKED_UID_KEY);
+    if (uid) session = await openSession({ ...dependencies, uid });
+    else await stopAllBackgroundUpdates(device);
+    return session;
+  }
+
+  async function waitForSession() {
+    await lifecycleQueue.waitUntilIdle();
+    return session;
+  }
+
+  /** Calls `action` synchronously if the session is open, so that the store changes at once. */
+  async function runInSession(action) {
+    const currentSession = session ?? (await waitForSession());
+    if (!currentSession) throw new Error("No tracking session is open; call start(uid) first");
+    return action(currentSession);
+  }
+
+  return {
+    startSession: (uid) => lifecycleQueue.enqueueTask(() => openUiSession(uid)),
+    restoreSession: () => lifecycleQueue.enqueueTask(openStoredSession),
+    detachUi: () => lifecycleQueue.enqueueTask(() => session?.detachUi()),
+    stopSession: () => lifecycleQueue.enqueueTask(closeSession),
+    getOpenSession: () => session,
+    waitForSession,
+    runInSession,
+  };
+}

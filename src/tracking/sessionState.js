@@ -1,0 +1,69 @@
+import { createStore } from "zustand/vanilla";
+import { createUserStorage } from "../utils/userStorage.js";
+import { discardEndedConsent } from "./consent.js";
+import { logFailure } from "./errors.js";
+import { createSerialQueue } from "./serialQueue.js";
+import { readStoredState, writeChangedRecords } from "./storedState.js";
+
+export const INITIAL_SESSION_STATE = {
+  // Persisted: the last known server documents.
+  share: null,
+  sosSession: null,
+
+  // Persisted: what the user chose on this device.
+  deviceId: null,
+  hasSharingConsent: false,
+  consentedSosId: null,
+  consentedAtMs: 0,
+  sosRequest: null, // `{ sosId, position }` until the server has it.
+  withdrawals: [],
+
+  // Persisted: the progress of uploads.
+  queuedPosition: null,
+  lastUpload: null,
+  signedOutAtMs: null, // Since when requests have found no sign-in.
+
+  // In memory only.
+  isUiVisible: false,
+  isOnline: true,
+  permission: null,
+  ownPosition: null,
+  areDocumentsStale: false,
+  hasSosAttemptFailed: false,
+  uploadFailure: null, // "offline" or "refused".
+  isClockWrong: null, // null until it is checked.
+  updatedAtMs: 0,
+  isClosed: false,
+};
+
+/** Loads the tracking state of `uid`. Every update is checked for ended consent and persisted. */
+export async function loadSessionState(device, uid) {
+  const userStorage = createUserStorage(device.storage, uid);
+  const storedState = await readStoredState(userStorage);
+  const store = createStore(() => ({
+    ...INITIAL_SESSION_STATE,
+    deviceId: device.random.createId(),
+    ...storedState,
+  }));
+
+  const writeQueue = createSerialQueue();
+  store.subscribe((state, previousState) => {
+    writeQueue
+      .enqueueTask(() => writeChangedRecords(userStorage, state, previousState))
+      .catch((error) => logFailure("writeChangedRecords", error));
+  });
+
+  function updateState(changes) {
+    const state = store.getState();
+    if (state.isClosed) return;
+    const nowMs = Date.now();
+    store.setState(discardEndedConsent({ ...state, ...changes, updatedAtMs: nowMs }, nowMs));
+  }
+
+  return {
+    getState: store.getState,
+    updateState,
+    subscribeToState: store.subscribe,
+    waitUntilPersisted: writeQueue.waitUntilIdle,
+  };
+}
