@@ -1,0 +1,84 @@
+import { z } from "zod";
+import { normalizeLongitude } from "../domain/geometry.js";
+import { parseInviteCode } from "../domain/inviteCode.js";
+import { SUPPORTED_LANGUAGES } from "../domain/languages.js";
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_PERSON_NAME_LENGTH,
+  MAX_PLACE_NAME_LENGTH,
+  MAX_PLACE_RADIUS_M,
+  MIN_PLACE_RADIUS_M,
+} from "../domain/limits.js";
+import { countCharacters, getNameError, normalizeText } from "../domain/text.js";
+
+// Optional fields are nullish, because the client SDK encodes `undefined` as null.
+
+const MAX_RAW_TEXT_LENGTH = 2000;
+
+const rawText = z.string().max(MAX_RAW_TEXT_LENGTH);
+const text = rawText.transform(normalizeText);
+const code = rawText.transform((input) => parseInviteCode(input).code).pipe(z.string());
+// No underscore: it separates the two parts of a Connection's or a PlaceAlert's id.
+const documentId = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+const clientId = z.string().regex(/^[A-Za-z0-9_-]{1,64}$/);
+const latitude = z.number().min(-90).max(90);
+
+function createNameSchema(maxLength) {
+  return text.refine((name) => getNameError(name, maxLength) === null);
+}
+
+export const emptyInput = z.strictObject({});
+
+export const profileInput = z.strictObject({
+  displayName: createNameSchema(MAX_PERSON_NAME_LENGTH),
+  language: z.enum(SUPPORTED_LANGUAGES),
+});
+
+export const newInviteInput = z.discriminatedUnion("channel", [
+  z.strictObject({ channel: z.literal("link"), phoneE164: z.null().optional() }),
+  z.strictObject({ channel: z.literal("phone"), phoneE164: z.e164() }),
+]);
+
+export const codeInput = z.strictObject({ code });
+
+export const acceptanceInput = z.strictObject({ code, shouldShareLocation: z.boolean() });
+
+export const memberInput = z.strictObject({ memberId: documentId });
+
+export const placeIdInput = z.strictObject({ placeId: documentId });
+
+export const placeInput = z.strictObject({
+  placeId: documentId,
+  name: createNameSchema(MAX_PLACE_NAME_LENGTH),
+  lat: latitude,
+  lng: z.number().transform(normalizeLongitude).pipe(z.number().min(-180).max(180)),
+  radiusM: z.int().min(MIN_PLACE_RADIUS_M).max(MAX_PLACE_RADIUS_M),
+  address: text.refine((address) => countCharacters(address) <= MAX_ADDRESS_LENGTH).nullish(),
+});
+
+export const placeAlertInput = z.strictObject({
+  placeId: documentId,
+  memberId: documentId,
+  onArrive: z.boolean(),
+  onLeave: z.boolean(),
+});
+
+// An invalid fix, or an invalid part of one, becomes null so that it never stops an SOS.
+const sosFix = z.object({
+  lat: latitude,
+  lng: z.number().min(-180).max(180),
+  recordedAtMs: z.number().min(0),
+  accuracyM: z.number().min(0).nullable().catch(null),
+  batteryPct: z.int().min(0).max(100).nullable().catch(null),
+  charging: z.boolean().nullable().catch(null),
+});
+
+export const sosInput = z.strictObject({
+  sosId: clientId,
+  deviceId: clientId,
+  fix: sosFix.nullable().catch(null),
+});
+
+export const pushTokenInput = z.strictObject({
+  token: z.string().regex(/^(ios|android):[!-~]{1,1024}$/),
+});
