@@ -3,15 +3,8 @@
  * document and a consent recorded on this device (`hasSharingConsent`, `consentedSosId`), so a
  * remote write can stop tracking but never start it.
  */
+import { isShareActive, isSosActive } from "../../functions/domain/visibility.js";
 import { getEffectiveDocuments } from "./withdrawals.js";
-
-export function isShareActive(share, nowMs) {
-  return share?.state === "active" && (share.expiresAtMs === null || nowMs < share.expiresAtMs);
-}
-
-export function isSosActive(sosSession, nowMs) {
-  return sosSession !== null && sosSession.active && nowMs < sosSession.endsAtMs;
-}
 
 export function isReportingShare(state, nowMs) {
   const { share } = getEffectiveDocuments(state);

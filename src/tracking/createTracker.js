@@ -1,17 +1,13 @@
 import { createStore } from "zustand/vanilla";
-import { HOUR_MS, SECOND_MS } from "../../functions/domain/time.js";
+import { SECOND_MS } from "../../functions/domain/time.js";
+import { logError } from "../utils/logError.js";
 import { withTimeout } from "../utils/withTimeout.js";
-import { logFailure } from "./errors.js";
 import { getPublicState, publishChangedSlices } from "./publicState.js";
 import { createSessionManager } from "./sessionManager.js";
 import { INITIAL_SESSION_STATE } from "./sessionState.js";
 
 // Android releases the job that delivers a background position after 15 s.
 const BACKGROUND_TASK_TIMEOUT_MS = 10 * SECOND_MS;
-
-// Auth starts signed out both when secure storage is briefly unreadable and when the sign-in was
-// revoked. Only the duration tells them apart.
-const MAX_SIGNED_OUT_DURATION_MS = HOUR_MS;
 
 /** Owns the own Share and SosSession, the location permission and all uploads. */
 export function createTracker({ firebase, device, getNotificationText }) {
@@ -27,11 +23,7 @@ export function createTracker({ firebase, device, getNotificationText }) {
     // The OS delivers no position when the task fails, as it does after a permission is revoked.
     if (positions.length === 0) await session.refreshPermission();
     await session.waitUntilIdle();
-
-    const { signedOutAtMs } = session.getState();
-    if (signedOutAtMs !== null && Date.now() - signedOutAtMs > MAX_SIGNED_OUT_DURATION_MS) {
-      await sessions.stopSession();
-    }
+    if (session.getState().isSignInLost) await sessions.stopSession();
   }
 
   async function recordPermission(permission) {
@@ -50,7 +42,7 @@ export function createTracker({ firebase, device, getNotificationText }) {
     /** Needs no `start()`, and never rejects: an unsent position stays queued for the next call. */
     handleBackgroundPositions: (positions) =>
       withTimeout(processBackgroundPositions(positions), BACKGROUND_TASK_TIMEOUT_MS).catch(
-        (error) => logFailure("handleBackgroundPositions", error),
+        logError,
       ),
 
     refreshPermission: () => device.location.getPermission().then(recordPermission),

@@ -1,4 +1,5 @@
 /** The requests that serverSync.js runs in order. Each records its result in the session state. */
+import { isSosActive } from "../../functions/domain/visibility.js";
 import {
   fetchShare,
   pauseShare,
@@ -7,7 +8,6 @@ import {
 } from "../services/shareService.js";
 import { cancelSos, fetchSosSession, startSos } from "../services/sosService.js";
 import { readBatteryStatus } from "./batteryStatus.js";
-import { isSosActive } from "./consent.js";
 import { toStoredDocuments } from "./storedState.js";
 import { applyWithdrawal, isWithdrawalApplicable } from "./withdrawals.js";
 

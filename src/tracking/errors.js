@@ -6,8 +6,3 @@ export function createCodedError(code, message) {
 export function isPermissionDenied(error) {
   return error.code === "permission-denied";
 }
-
-/** Logs a failure that has no caller to report it to. */
-export function logFailure(operationName, error) {
-  console.warn(`${operationName} failed: ${error.message}`);
-}

@@ -1,5 +1,5 @@
-import { isReportingShare, isTracking, isTrackingSos } from "./consent.js";
-import { logFailure } from "./errors.js";
+import { logError } from "../utils/logError.js";
+import { isReportingShare, isTrackingSos } from "./consent.js";
 import { isLocationGranted } from "./locationReader.js";
 import { createSerialQueue } from "./serialQueue.js";
 
@@ -9,71 +9,62 @@ export async function stopAllBackgroundUpdates(device) {
   for (const mode of BACKGROUND_MODES) await device.location.stopBackgroundUpdates(mode);
 }
 
-// Android refuses to start a foreground service from the background.
-function canStartUpdates({ isUiVisible, permission }) {
-  return isUiVisible && isLocationGranted(permission) && permission.areServicesEnabled;
-}
-
-/**
- * Returns "start", "stop" or "keep". Every return to the foreground goes from "keep" to "start",
- * which restores the options and the service that Android loses when it kills the process.
- */
-function getBackgroundCommand(state, mode, nowMs) {
-  const isRequired = mode === "sos" ? isTrackingSos(state, nowMs) : isReportingShare(state, nowMs);
-  if (!isRequired || state.isClosed) return "stop";
-  return canStartUpdates(state) ? "start" : "keep";
+/** Returns the background `modes` that `state` calls for, and whether they can be started now. */
+function getRequiredUpdates(state, nowMs) {
+  const { isClosed, isUiVisible, permission } = state;
+  const isRequired = { sharing: isReportingShare(state, nowMs), sos: isTrackingSos(state, nowMs) };
+  return {
+    modes: isClosed ? [] : BACKGROUND_MODES.filter((mode) => isRequired[mode]),
+    // Android refuses to start a foreground service from the background.
+    canStart: isUiVisible && isLocationGranted(permission) && permission.areServicesEnabled,
+  };
 }
 
 /** Keeps the OS's background updates and foreground watch in step with the session state. */
 export function createLocationUpdates({ device, getState, getNotificationText }, locationReader) {
+  const { location } = device;
   const callQueue = createSerialQueue();
-  const lastCommands = {};
-  let isWatchRequested = false;
+  const enqueueCall = (callDevice) => callQueue.enqueueTask(callDevice).catch(logError);
+  let appliedUpdates = null;
   let unsubscribeFromWatch = null;
 
-  function enqueueCall(callDevice) {
-    callQueue.enqueueTask(callDevice).catch((error) => logFailure("device.location", error));
-  }
-
-  function runBackgroundCommand(mode, command) {
-    if (command === "stop") enqueueCall(() => device.location.stopBackgroundUpdates(mode));
-    if (command === "start") {
-      enqueueCall(() => device.location.startBackgroundUpdates(mode, getNotificationText(mode)));
+  async function applyBackgroundUpdates({ modes, canStart }) {
+    // Stopping one mode would end a shared service that the other needs and cannot restart. The
+    // surplus mode then runs until the app is opened; the upload policy ignores it.
+    const canStop = canStart || modes.length === 0 || !location.hasSharedForegroundService;
+    for (const mode of BACKGROUND_MODES) {
+      if (canStop && !modes.includes(mode)) await location.stopBackgroundUpdates(mode);
+    }
+    if (!canStart) return;
+    // Starting a running mode restores the options and the service that Android loses with the
+    // process. Both modes show one notification; the sharing text stays true after the SOS ends.
+    for (const mode of modes) {
+      await location.startBackgroundUpdates(mode, getNotificationText(modes[0]));
     }
   }
 
-  async function startWatch() {
-    const handleError = () => enqueueCall(locationReader.refreshPermission);
-    unsubscribeFromWatch = await device.location.watchPosition(
-      locationReader.handlePosition,
-      handleError,
-    );
-  }
-
-  function stopWatch() {
-    unsubscribeFromWatch?.();
-    unsubscribeFromWatch = null;
+  async function applyWatch({ modes, canStart }) {
+    if (modes.length > 0 && canStart) {
+      const handleError = () => locationReader.refreshPermission().catch(logError);
+      unsubscribeFromWatch ??= await location.watchPosition(
+        locationReader.handlePosition,
+        handleError,
+      );
+    } else {
+      unsubscribeFromWatch?.();
+      unsubscribeFromWatch = null;
+    }
   }
 
   return {
     applyState() {
-      const state = getState();
-      const nowMs = Date.now();
-      for (const mode of BACKGROUND_MODES) {
-        const command = getBackgroundCommand(state, mode, nowMs);
-        if (command !== lastCommands[mode]) runBackgroundCommand(mode, command);
-        lastCommands[mode] = command;
-      }
-      const shouldWatch = isTracking(state, nowMs) && canStartUpdates(state);
-      if (shouldWatch !== isWatchRequested) enqueueCall(shouldWatch ? startWatch : stopWatch);
-      isWatchRequested = shouldWatch;
+      const updates = getRequiredUpdates(getState(), Date.now());
+      if (JSON.stringify(updates) === JSON.stringify(appliedUpdates)) return;
+      appliedUpdates = updates;
+      enqueueCall(() => applyBackgroundUpdates(updates));
+      enqueueCall(() => applyWatch(updates));
     },
-
-    async refreshNotificationText() {
-      for (const mode of BACKGROUND_MODES) runBackgroundCommand(mode, lastCommands[mode]);
-      await callQueue.waitUntilIdle();
-    },
-
+    refreshNotificationText: () => enqueueCall(() => applyBackgroundUpdates(appliedUpdates)),
     waitUntilIdle: callQueue.waitUntilIdle,
   };
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "../../functions/domain/time.js";
+import { logError } from "../utils/logError.js";
 import { getNextExpiryMs } from "./consent.js";
 import { createDocumentListeners } from "./documentListeners.js";
-import { logFailure } from "./errors.js";
 import { createHeartbeatJob } from "./heartbeat.js";
 import { createJob } from "./job.js";
 import { createLocationReader } from "./locationReader.js";
@@ -51,7 +51,7 @@ export async function openSession({ firebase, device, getNotificationText, uid, 
     updateState({ isUiVisible });
     if (!isUiVisible) return;
     for (const job of jobs) job.resetBackoff();
-    locationReader.refreshOwnPosition().catch((error) => logFailure("refreshOwnPosition", error));
+    locationReader.refreshOwnPosition().catch(logError);
   }
 
   handleConnectivity(isInitiallyOnline);

@@ -1,4 +1,5 @@
-import { isReportingShare, isShareActive, isSosActive, isTracking } from "./consent.js";
+import { isShareActive, isSosActive } from "../../functions/domain/visibility.js";
+import { isReportingShare, isTracking } from "./consent.js";
 import { getEffectiveDocuments } from "./withdrawals.js";
 
 function getSharingStatus(state, share, nowMs) {

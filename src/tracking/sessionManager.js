@@ -1,3 +1,4 @@
+import { createDeviceStorage } from "../utils/userStorage.js";
 import { stopAllBackgroundUpdates } from "./locationUpdates.js";
 import { openSession } from "./openSession.js";
 import { createSerialQueue } from "./serialQueue.js";
@@ -9,6 +10,7 @@ const TRACKED_UID_KEY = "trackedUid";
 /** Holds the one open session, which the UI and the background task share. */
 export function createSessionManager(dependencies) {
   const { device, onStateChange } = dependencies;
+  const deviceStorage = createDeviceStorage(device.storage);
   const lifecycleQueue = createSerialQueue();
   let session = null;
 
@@ -18,19 +20,19 @@ export function createSessionManager(dependencies) {
     // The OS keeps location updates registered across launches, so they can run with no session.
     await (closingSession ? closingSession.close() : stopAllBackgroundUpdates(device));
     onStateChange(INITIAL_SESSION_STATE);
-    await device.storage.removeItem(TRACKED_UID_KEY);
+    await deviceStorage.writeJson(TRACKED_UID_KEY, null);
   }
 
   async function openUiSession(uid) {
     if (session && session.uid !== uid) await closeSession();
     session ??= await openSession({ ...dependencies, uid });
     await session.attachUi();
-    await device.storage.setItem(TRACKED_UID_KEY, uid);
+    await deviceStorage.writeJson(TRACKED_UID_KEY, uid);
   }
 
   async function openStoredSession() {
     if (session) return session;
-    const uid = await device.storage.getItem(TRACKED_UID_KEY);
+    const uid = await deviceStorage.readJson(TRACKED_UID_KEY);
     if (uid) session = await openSession({ ...dependencies, uid });
     else await stopAllBackgroundUpdates(device);
     return session;

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
+import { logError } from "../utils/logError.js";
 import { createUserStorage } from "../utils/userStorage.js";
 import { discardEndedConsent } from "./consent.js";
-import { logFailure } from "./errors.js";
 import { createSerialQueue } from "./serialQueue.js";
 import { readStoredState, writeChangedRecords } from "./storedState.js";
 
@@ -26,6 +26,7 @@ export const INITIAL_SESSION_STATE = {
   // In memory only.
   isUiVisible: false,
   isOnline: true,
+  isSignInLost: false,
   permission: null,
   ownPosition: null,
   areDocumentsStale: false,
@@ -50,7 +51,7 @@ export async function loadSessionState(device, uid) {
   store.subscribe((state, previousState) => {
     writeQueue
       .enqueueTask(() => writeChangedRecords(userStorage, state, previousState))
-      .catch((error) => logFailure("writeChangedRecords", error));
+      .catch(logError);
   });
 
   function updateState(changes) {

@@ -1,3 +1,4 @@
+import { canFlagFixAsSos } from "../../functions/domain/visibility.js";
 import { fetchServerTimeMs } from "../services/authStateService.js";
 import { uploadFix } from "../services/fixService.js";
 import { readBatteryStatus } from "./batteryStatus.js";
@@ -54,11 +55,11 @@ export function createUploadJob(session, serverSync) {
     // The user may have paused during the awaits above.
     if (getDueAtMs(sentAtMs) === null) return;
 
-    const { queuedPosition: position, deviceId } = getState();
+    const { queuedPosition: position, deviceId, share } = getState();
     const authorization = getUploadAuthorization(getState(), sentAtMs);
-    const fix = { ...position, ...batteryStatus, deviceId, sos: authorization === "sos" };
+    const sos = authorization === "sos" && canFlagFixAsSos(share, sentAtMs);
     try {
-      await uploadFix(firebase, uid, fix);
+      await uploadFix(firebase, uid, { ...position, ...batteryStatus, deviceId, sos });
     } catch (error) {
       if (isPermissionDenied(error)) return handleDenial(error, authorization);
       updateState({ uploadFailure: "offline" });

@@ -1,0 +1,3 @@
+import { createExpoProject } from "../support/createExpoProject.js";
+
+export default createExpoProject("device", "ios");
