@@ -1,4 +1,6 @@
+import { doc, updateDoc } from "firebase/firestore/lite";
 import { httpsCallable } from "firebase/functions";
+import { withTimeout } from "../utils/withTimeout.js";
 
 /** The lite Firestore SDK never settles on a stalled socket, so each request needs a timeout. */
 export const REQUEST_TIMEOUT_MS = 8000;
@@ -10,4 +12,9 @@ export async function callFunction(firebase, functionName, input, timeoutMs = CA
   const callable = httpsCallable(firebase.functions, functionName, { timeout: timeoutMs });
   const result = await callable(input);
   return result.data;
+}
+
+/** Updates `fields` of the document at `path`. Rejects while offline instead of queueing. */
+export function updateDocument(firebase, path, fields) {
+  return withTimeout(updateDoc(doc(firebase.liteFirestore, path), fields), REQUEST_TIMEOUT_MS);
 }

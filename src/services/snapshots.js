@@ -1,4 +1,4 @@
-import { onSnapshot } from "firebase/firestore";
+import { collection, onSnapshot, query, where } from "firebase/firestore";
 
 /**
  * Converts a document snapshot to a JSON-serializable record with its `id`, or null if it does not
@@ -32,7 +32,18 @@ export function subscribeToDocument(reference, onChange, onError) {
   return subscribeToServerSnapshots(reference, (snapshot) => onChange(toRecord(snapshot)), onError);
 }
 
-/** Calls `onChange` with the records that match `query`. Returns the unsubscribe function. */
-export function subscribeToQuery(query, onChange, onError) {
-  return subscribeToServerSnapshots(query, ({ docs }) => onChange(docs.map(toRecord)), onError);
+/** Calls `onChange` with the records that match `recordQuery`. Returns the unsubscribe function. */
+export function subscribeToQuery(recordQuery, onChange, onError) {
+  return subscribeToServerSnapshots(
+    recordQuery,
+    ({ docs }) => onChange(docs.map(toRecord)),
+    onError,
+  );
+}
+
+/** Like `subscribeToQuery`, for the documents of `collectionName` that equal all `fieldValues`. */
+export function subscribeToMatches(firebase, collectionName, fieldValues, onChange, onError) {
+  const filters = Object.entries(fieldValues).map(([field, value]) => where(field, "==", value));
+  const recordQuery = query(collection(firebase.firestore, collectionName), ...filters);
+  return subscribeToQuery(recordQuery, onChange, onError);
 }

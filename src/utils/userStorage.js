@@ -1,8 +1,7 @@
 const USER_KEY_PREFIX = "user:";
 
-/** Returns JSON storage whose keys are scoped to `uid`. `storage` has AsyncStorage's interface. */
-export function createUserStorage(storage, uid) {
-  const getKey = (name) => `${USER_KEY_PREFIX}${uid}:${name}`;
+function createJsonStorage(storage, keyPrefix) {
+  const getKey = (name) => `${keyPrefix}${name}`;
   return {
     /** Returns the value stored under `name`, or null if it is absent or not valid JSON. */
     async readJson(name) {
@@ -15,6 +14,16 @@ export function createUserStorage(storage, uid) {
     },
     writeJson: (name, value) => storage.setItem(getKey(name), JSON.stringify(value)),
   };
+}
+
+/** Returns JSON storage whose keys are scoped to `uid`. `storage` has AsyncStorage's interface. */
+export function createUserStorage(storage, uid) {
+  return createJsonStorage(storage, `${USER_KEY_PREFIX}${uid}:`);
+}
+
+/** Returns JSON storage for values that outlast a sign-out. */
+export function createDeviceStorage(storage) {
+  return createJsonStorage(storage, "device:");
 }
 
 /** Removes every user-scoped key from `storage`. Device-level keys remain. */

@@ -1,0 +1,21 @@
+import { useTheme } from "../hooks/useTheme.js";
+import { getBatteryColorName, getBatteryLevel } from "../utils/battery.js";
+import {
+  BatteryChargingIcon,
+  BatteryFullIcon,
+  BatteryLowIcon,
+  BatteryMediumIcon,
+} from "./icons.js";
+
+const ICONS_BY_LEVEL = {
+  charging: BatteryChargingIcon,
+  low: BatteryLowIcon,
+  medium: BatteryMediumIcon,
+  high: BatteryFullIcon,
+};
+
+export default function BatteryIcon({ fix, size }) {
+  const { colors } = useTheme();
+  const Icon = ICONS_BY_LEVEL[getBatteryLevel(fix)];
+  return <Icon size={size} color={colors[getBatteryColorName(fix)]} />;
+}

@@ -1,0 +1,39 @@
+import { Pressable, StyleSheet } from "react-native";
+import { useTheme } from "../hooks/useTheme.js";
+import { MIN_TOUCH_SIZE, pressedStyle, radius, spacing } from "../theme/layout.js";
+import AppText from "./AppText.js";
+
+/** `background` names the color of the unselected chip. */
+export default function Chip({ label, icon: Icon, isSelected, onPress, background = "card" }) {
+  const { colors } = useTheme();
+  const foreground = isSelected ? "accent" : "text";
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.chip,
+        { backgroundColor: isSelected ? colors.accentTint : colors[background] },
+        pressed && pressedStyle,
+      ]}
+    >
+      {Icon && <Icon size={16} color={colors[foreground]} />}
+      <AppText variant="label" color={foreground}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.pill,
+  },
+});

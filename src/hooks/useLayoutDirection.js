@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { isRightToLeftLanguage } from "../../functions/domain/languages.js";
+import { useConfirmation } from "./useConfirmation.js";
+import { useRuntime } from "./useRuntime.js";
+
+/** Sets the direction of the active language, and offers the restart that a change requires. */
+export function useLayoutDirection() {
+  const { locale } = useRuntime().device;
+  const confirmAction = useConfirmation();
+  const isRightToLeft = isRightToLeftLanguage(useTranslation().i18n.language);
+
+  const offerRestart = useEffectEvent(async () => {
+    if (await confirmAction("dialogs.restart")) await locale.restartApp();
+  });
+
+  useEffect(() => {
+    locale.setRightToLeft(isRightToLeft);
+    if (isRightToLeft !== locale.isRightToLeft()) offerRestart();
+  }, [locale, isRightToLeft]);
+
+  return locale.isRightToLeft() ? "rtl" : "ltr";
+}

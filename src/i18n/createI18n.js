@@ -1,0 +1,21 @@
+// Hermes has no Intl.PluralRules, and without it i18next knows only "one" and "other".
+import "intl-pluralrules";
+import { createInstance } from "i18next";
+import en from "./locales/en.json" with { type: "json" };
+
+const TRANSLATIONS = { en };
+
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    lng: language,
+    fallbackLng: "en",
+    resources: Object.fromEntries(
+      Object.entries(TRANSLATIONS).map(([code, translation]) => [code, { translation }]),
+    ),
+    initAsync: false,
+    // React Native renders strings as text, so HTML escaping would corrupt names.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

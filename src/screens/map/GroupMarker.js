@@ -1,0 +1,55 @@
+import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
+import AvatarStack from "../../components/AvatarStack.js";
+import Pin, { PIN_SIZE } from "../../components/Pin.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
+import { useNowMs, useRuntime } from "../../hooks/useRuntime.js";
+import { useSessionStore } from "../../hooks/useSession.js";
+import { useTheme } from "../../hooks/useTheme.js";
+import { getMemberName, getShortMemberName, isFixStale } from "../../utils/members.js";
+
+/** The shared pin of `connections`, at the fix of the first. */
+export default function GroupMarker({ connections, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { MapMarker } = useRuntime().device;
+  const { formatList } = useFormatters();
+  const nowMs = useNowMs();
+  const fix = useSessionStore(({ fixes }) => fixes[connections[0].memberId]);
+  const staleConnections = useSessionStore(
+    useShallow(({ fixes }) =>
+      connections.filter(({ memberId }) => fixes[memberId] && isFixStale(fixes[memberId], nowMs)),
+    ),
+  );
+  if (!fix) return null;
+
+  const label = formatList(connections.map(getMemberName));
+  const name =
+    connections.length === 2
+      ? formatList(connections.map(getShortMemberName))
+      : t("map.peopleCount", { count: connections.length });
+
+  return (
+    <MapMarker
+      {...PIN_SIZE}
+      coordinate={fix}
+      anchorY={1}
+      zIndex={1}
+      accessibilityLabel={label}
+      testID="group-pin"
+      redrawKey={`${name} ${label} ${staleConnections.length}`}
+      onPress={onPress}
+    >
+      <Pin name={name}>
+        <AvatarStack
+          connections={connections}
+          size={44}
+          borderColor={colors.onFill}
+          getFillColor={(connection) =>
+            staleConnections.includes(connection) ? colors.staleFill : undefined
+          }
+        />
+      </Pin>
+    </MapMarker>
+  );
+}

@@ -1,0 +1,55 @@
+import { ScrollView, StyleSheet } from "react-native";
+import OfflineBanner from "../../components/OfflineBanner.js";
+import ReceivedSosCard from "../../components/ReceivedSosCard.js";
+import SharePrompt from "../../components/SharePrompt.js";
+import SharingNotice from "../../components/SharingNotice.js";
+import { useSosSenders } from "../../hooks/useMembers.js";
+import { useRecords, useSession } from "../../hooks/useSession.js";
+import { useSharingNoticeIds } from "../../hooks/useSharingNoticeIds.js";
+import { addIdToSlice } from "../../state/sessionStore.js";
+import { floatingShadow, spacing } from "../../theme/layout.js";
+import OwnSosCard from "./OwnSosCard.js";
+
+// These can be the user's own choice. "Who can see me" shows them even after a dismissal.
+const DISMISSIBLE_NOTICE_IDS = [
+  "permissionNeeded",
+  "interrupted",
+  "approximate",
+  "whileInUse",
+  "otherDevice",
+];
+
+export default function MapNotices() {
+  const { store } = useSession();
+  const sosSenders = useSosSenders();
+  const dismissedIds = useRecords("dismissedNoticeIds");
+  const noticeId = useSharingNoticeIds().find((id) => !dismissedIds.includes(id));
+  const dismissNotice = () => addIdToSlice(store, "dismissedNoticeIds", noticeId);
+
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <OfflineBanner />
+      <OwnSosCard />
+      {sosSenders.map((connection) => (
+        <ReceivedSosCard key={connection.id} connection={connection} />
+      ))}
+      {noticeId && (
+        <SharingNotice
+          noticeId={noticeId}
+          onDismiss={DISMISSIBLE_NOTICE_IDS.includes(noticeId) ? dismissNotice : undefined}
+          style={floatingShadow}
+        />
+      )}
+      <SharePrompt style={floatingShadow} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,123 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, StyleSheet, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import IconButton from "../../components/IconButton.js";
+import { LocateFixedIcon, XIcon } from "../../components/icons.js";
+import { useConnection } from "../../hooks/useMembers.js";
+import { CONTROL_HEIGHT, TAB_BAR_HEIGHT, spacing } from "../../theme/layout.js";
+import LiveMap from "./LiveMap.js";
+import MapNotices from "./MapNotices.js";
+import MapTopBar from "./MapTopBar.js";
+import MemberDetailSheet from "./MemberDetailSheet.js";
+import MemberListSheet from "./MemberListSheet.js";
+
+const MAX_LIST_HEIGHT = 248;
+const MAX_DETAIL_HEIGHT = 480;
+
+/** The route parameter `memberId` selects the member whose detail sheet is open. */
+export default function MapScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const selectedId = route.params?.memberId;
+  const selectedConnection = useConnection(selectedId);
+  // The members of the shared pin that the user tapped. The list then shows only them.
+  const [groupIds, setGroupIds] = useState(null);
+  const [recenterCount, setRecenterCount] = useState(0);
+  const [overlayHeight, setOverlayHeight] = useState(CONTROL_HEIGHT);
+
+  const selectMember = useCallback((memberId) => navigation.setParams({ memberId }), [navigation]);
+  const closeDetail = useCallback(() => selectMember(undefined), [selectMember]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!selectedId) return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        closeDetail();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [selectedId, closeDetail]),
+  );
+
+  function showEveryone() {
+    setGroupIds(null);
+    setRecenterCount(recenterCount + 1);
+  }
+
+  const overlayTop = insets.top + spacing.sm;
+  const tabBarHeight = TAB_BAR_HEIGHT + insets.bottom;
+  const listHeight = Math.min(MAX_LIST_HEIGHT, Math.round(frame.height * 0.32));
+  const detailHeight = Math.min(MAX_DETAIL_HEIGHT, Math.round(frame.height * 0.6));
+  const bottomInset = selectedId ? detailHeight : listHeight + tabBarHeight;
+
+  return (
+    <View style={styles.screen}>
+      <LiveMap
+        selectedId={selectedId}
+        groupIds={groupIds}
+        recenterCount={recenterCount}
+        topInset={selectedId ? overlayTop : overlayTop + overlayHeight}
+        bottomInset={bottomInset}
+        onPress={closeDetail}
+        onSelectMember={selectMember}
+        onSelectGroup={setGroupIds}
+      />
+      {selectedId ? (
+        <>
+          <IconButton
+            icon={XIcon}
+            label={t("common.close")}
+            color="text"
+            isFloating
+            onPress={closeDetail}
+            style={[styles.closeButton, { top: overlayTop }]}
+          />
+          <MemberDetailSheet
+            connection={selectedConnection}
+            height={detailHeight}
+            onClose={closeDetail}
+          />
+        </>
+      ) : (
+        <>
+          <IconButton
+            icon={LocateFixedIcon}
+            label={t("map.showEveryone")}
+            color="accent"
+            isFloating
+            onPress={showEveryone}
+            style={[styles.recenterButton, { bottom: bottomInset + spacing.lg }]}
+          />
+          <View
+            onLayout={(event) => setOverlayHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.overlay,
+              { top: overlayTop, maxHeight: frame.height - overlayTop - bottomInset },
+            ]}
+          >
+            <MapTopBar />
+            <MapNotices />
+          </View>
+          <MemberListSheet
+            height={listHeight}
+            topInset={overlayTop + CONTROL_HEIGHT + spacing.sm}
+            bottomInset={tabBarHeight}
+            groupIds={groupIds}
+            onShowEveryone={showEveryone}
+            onSelectMember={selectMember}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: { position: "absolute", start: 0, end: 0, pointerEvents: "box-none" },
+  closeButton: { position: "absolute", start: spacing.lg },
+  recenterButton: { position: "absolute", end: spacing.lg },
+});

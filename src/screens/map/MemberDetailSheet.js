@@ -1,0 +1,45 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { UserMinusIcon } from "../../components/icons.js";
+import OfflineBanner from "../../components/OfflineBanner.js";
+import Sheet from "../../components/Sheet.js";
+import SliceGate from "../../components/SliceGate.js";
+import StateMessage from "../../components/StateMessage.js";
+import { CONTROL_HEIGHT, spacing } from "../../theme/layout.js";
+import MemberDetail from "./MemberDetail.js";
+
+/** `connection` is undefined if the member has left, as an old notification can still open this. */
+export default function MemberDetailSheet({ connection, height, onClose }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const snapPoints = useMemo(() => [height, "100%"], [height]);
+  return (
+    <Sheet
+      snapPoints={snapPoints}
+      enableDynamicSizing={false}
+      enablePanDownToClose
+      topInset={insets.top + CONTROL_HEIGHT + spacing.lg}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView testID="member-detail">
+        <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+          <OfflineBanner />
+          <SliceGate sliceNames={["connections"]} isCompact>
+            {connection ? (
+              <MemberDetail connection={connection} onRemoved={onClose} />
+            ) : (
+              <StateMessage icon={UserMinusIcon} title={t("member.notConnected")} />
+            )}
+          </SliceGate>
+        </View>
+      </BottomSheetScrollView>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

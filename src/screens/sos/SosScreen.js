@@ -1,0 +1,29 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Notice from "../../components/Notice.js";
+import Page from "../../components/Page.js";
+import SliceGate from "../../components/SliceGate.js";
+import { useTrackerStore } from "../../hooks/useRuntime.js";
+import SosProgress from "./SosProgress.js";
+import SosTrigger from "./SosTrigger.js";
+
+export default function SosScreen() {
+  const { t } = useTranslation();
+  const isIdle = useTrackerStore((state) => state.sos.status === "idle");
+  // Scrolling would cancel the hold of an unsteady finger.
+  const [isHolding, setIsHolding] = useState(false);
+  return (
+    <Page
+      isScrollEnabled={!isHolding}
+      footer={<Notice title={t("sos.disclaimer.title")} message={t("sos.disclaimer.message")} />}
+    >
+      {isIdle ? (
+        <SliceGate sliceNames={["connections"]}>
+          <SosTrigger onHoldChange={setIsHolding} />
+        </SliceGate>
+      ) : (
+        <SosProgress />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { subscribeToAuthUser } from "../services/authService.js";
+import { logError } from "../utils/logError.js";
+import { clearUserStorage, createDeviceStorage } from "../utils/userStorage.js";
+import { watchDeviceState } from "./deviceState.js";
+import { watchInviteLinks } from "./inviteLinks.js";
+import { restoreLanguage } from "./language.js";
+import { openSession } from "./session.js";
+
+async function eraseSession({ appStore, device, tracker }) {
+  appStore.getState().session?.close();
+  appStore.setState({ session: null, pendingDisplayName: null });
+  await tracker.stop();
+  await clearUserStorage(device.storage);
+  await device.pushGateway.dismissNotifications();
+}
+
+async function applyAuthUser(runtime, user) {
+  const { appStore, device, tracker } = runtime;
+  const { session } = appStore.getState();
+  if (session?.uid === user?.uid) return;
+  if (session) await eraseSession(runtime);
+  if (user) {
+    tracker.start(user.uid).catch(logError);
+    appStore.setState({ session: await openSession(runtime, user) });
+  }
+  await createDeviceStorage(device.storage).writeJson("lastUser", user);
+}
+
+// Auth reports its user only after a network request, which can take 60 s on a stalled connection.
+// Until then the app shows the stored data of the last user.
+async function restoreStoredState(runtime) {
+  await restoreLanguage(runtime);
+  const lastUser = await createDeviceStorage(runtime.device.storage).readJson("lastUser");
+  if (!lastUser?.uid) return;
+  await applyAuthUser(runtime, lastUser);
+  runtime.appStore.setState({ isReady: true });
+}
+
+function detachSession({ appStore, tracker }) {
+  appStore.getState().session?.close();
+  appStore.setState({ session: null, isReady: false });
+  return tracker.detach();
+}
+
+/** Keeps `runtime.appStore` current while the UI is mounted. Returns the stop function. */
+export function startAppLifecycle(runtime) {
+  // Transitions run in sequence, so a sign-in never overlaps the erasure of the previous account.
+  let lastTransition = restoreStoredState(runtime).catch(logError);
+  const enqueueTransition = (transition) => {
+    lastTransition = lastTransition.then(transition).catch(logError);
+  };
+
+  const unsubscribeFunctions = [
+    watchDeviceState(runtime),
+    watchInviteLinks(runtime),
+    subscribeToAuthUser(runtime.firebase, (user) => {
+      enqueueTransition(() => applyAuthUser(runtime, user));
+      enqueueTransition(() => runtime.appStore.setState({ isReady: true }));
+    }),
+  ];
+
+  return () => {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    enqueueTransition(() => detachSession(runtime));
+  };
+}

@@ -1,0 +1,35 @@
+export function isLocationGranted(permission) {
+  return permission?.status === "always" || permission?.status === "whileInUse";
+}
+
+/** Returns the tracker's `sharingStatus`, or "permissionNeeded" if this device cannot share. */
+export function getDisplayedSharingStatus({ sharingStatus, permission }, isSharingEnabled) {
+  if (sharingStatus !== "off" && sharingStatus !== "paused") return sharingStatus;
+  // iOS resets "Allow once" to undetermined, which stops sharing without a denial.
+  const hasLapsed = isSharingEnabled && permission?.status === "undetermined";
+  return permission?.status === "denied" || hasLapsed ? "permissionNeeded" : sharingStatus;
+}
+
+/** Returns the ids of the conditions that limit this device's sharing, most severe first. */
+export function getSharingNoticeIds(trackerState, { isSharingEnabled, isOnline }) {
+  const { permission, pendingWithdrawals, uploadProblem, sos } = trackerState;
+  const status = getDisplayedSharingStatus(trackerState, isSharingEnabled);
+  const isReporting = status === "active" || sos.status === "active";
+  const hasPendingWithdrawal =
+    pendingWithdrawals.isPausePending ||
+    pendingWithdrawals.viewerIds.length > 0 ||
+    pendingWithdrawals.sosRecipientIds.length > 0;
+
+  const conditionsById = {
+    withdrawalPending: hasPendingWithdrawal && !isOnline,
+    permissionNeeded: status === "permissionNeeded",
+    interrupted: status === "off" && isSharingEnabled,
+    servicesOff: isReporting && permission?.areServicesEnabled === false,
+    wrongClock: isReporting && uploadProblem === "clock",
+    uploadRefused: isReporting && uploadProblem === "refused",
+    approximate: isReporting && isLocationGranted(permission) && !permission.isPrecise,
+    whileInUse: isReporting && permission?.status === "whileInUse",
+    otherDevice: status === "otherDevice",
+  };
+  return Object.keys(conditionsById).filter((id) => conditionsById[id]);
+}
