@@ -1,0 +1,12 @@
+import { groupEventsByDay } from "../../../src/utils/eventSections.js";
+
+test("groupEventsByDay splits at local midnight", () => {
+  const midnightMs = new Date(2027, 0, 8).getTime();
+  const events = [midnightMs + 1, midnightMs, midnightMs - 1].map((occurredAtMs) => ({
+    occurredAtMs,
+  }));
+
+  const sections = groupEventsByDay(events);
+
+  expect(sections.map((section) => section.data)).toEqual([[events[0], events[1]], [events[2]]]);
+});
