@@ -64,8 +64,9 @@ async function deleteAuthUser(uid) {
   }
 }
 
-/** Erases what remains of a tombstoned `uid`. Every step is idempotent, so it can be resumed. */
-export async function completeDeletion(uid) {
+/** Erases everything about `uid`. Every step is idempotent, so an interrupted run can be repeated. */
+export async function deleteUserAccount({ uid }) {
+  await startDeletion(uid);
   await disconnectEveryone(uid);
   for (const [collectionName, field] of UID_FIELDS) {
     await deleteMatches(buildQuery(collectionName, { [field]: uid }));
@@ -76,9 +77,4 @@ export async function completeDeletion(uid) {
   await getReference("deletedUsers", uid).set(
     encodeRecord({ isComplete: true, expiresAtMs: Date.now() + TOMBSTONE_LIFETIME_MS }),
   );
-}
-
-export async function deleteUserAccount({ uid }) {
-  await startDeletion(uid);
-  await completeDeletion(uid);
 }

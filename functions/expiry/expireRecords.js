@@ -1,6 +1,6 @@
 import { FieldValue, Timestamp } from "firebase-admin/firestore";
 import { error as logError } from "firebase-functions/logger";
-import { completeDeletion } from "../account/deletion.js";
+import { deleteUserAccount } from "../account/deletion.js";
 import { runTransaction } from "../database/records.js";
 import { buildQuery, getReference } from "../database/references.js";
 import { closeInvite } from "../invites/inviteRecords.js";
@@ -56,6 +56,6 @@ export async function expireRecords() {
   await closeExpired(buildQuery("shares", { state: "active" }), "expiresAt", pauseShare);
   await closeExpired(buildQuery("invites", { status: "open" }), "expiresAt", expireInvite);
   await processMatches(buildQuery("deletedUsers", { isComplete: false }), ({ id }) =>
-    completeDeletion(id),
+    deleteUserAccount({ uid: id }),
   );
 }
