@@ -1,9 +1,11 @@
 // Hermes has no Intl.PluralRules, and without it i18next knows only "one" and "other".
 import "intl-pluralrules";
 import { createInstance } from "i18next";
+import ar from "./locales/ar.json" with { type: "json" };
+import de from "./locales/de.json" with { type: "json" };
 import en from "./locales/en.json" with { type: "json" };
 
-const TRANSLATIONS = { en };
+const TRANSLATIONS = { ar, de, en };
 
 export function createI18n(language) {
   const i18n = createInstance();
