@@ -4,8 +4,13 @@ import { createInstance } from "i18next";
 import ar from "./locales/ar.json" with { type: "json" };
 import de from "./locales/de.json" with { type: "json" };
 import en from "./locales/en.json" with { type: "json" };
+import es from "./locales/es.json" with { type: "json" };
+import fr from "./locales/fr.json" with { type: "json" };
+import hi from "./locales/hi.json" with { type: "json" };
+import pt from "./locales/pt.json" with { type: "json" };
+import zh from "./locales/zh.json" with { type: "json" };
 
-const TRANSLATIONS = { ar, de, en };
+const TRANSLATIONS = { ar, de, en, es, fr, hi, pt, zh };
 
 export function createI18n(language) {
   const i18n = createInstance();
