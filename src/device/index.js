@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Switch } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import * as appState from "./appState.js";
 import * as battery from "./battery.js";
@@ -49,5 +50,6 @@ export function createDeviceAdapters() {
     MapView,
     QrScanner,
     SafeAreaProvider,
+    Switch,
   };
 }

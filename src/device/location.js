@@ -1,7 +1,6 @@
 import * as Location from "expo-location";
 import { Platform } from "react-native";
 import { MINUTE_MS, SECOND_MS } from "../../functions/domain/time.js";
-import { THROTTLE_INTERVAL_MS } from "../tracking/uploadPolicy.js";
 import { toPosition } from "./coordinates.js";
 import { LOCATION_TASK_NAMES } from "./locationTasks.js";
 
@@ -9,7 +8,7 @@ const WATCH_INTERVAL_MS = 5 * SECOND_MS;
 
 const BACKGROUND_SETTINGS = {
   sharing: { accuracy: Location.Accuracy.Balanced, intervalMs: MINUTE_MS },
-  sos: { accuracy: Location.Accuracy.High, intervalMs: THROTTLE_INTERVAL_MS },
+  sos: { accuracy: Location.Accuracy.High, intervalMs: 15 * SECOND_MS },
 };
 
 // Android's settings dialog pauses and resumes the app, and each resume would show it again.

@@ -8,7 +8,7 @@
  */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
-import { createSerialQueue } from "../tracking/serialQueue.js";
+import { createSerialQueue } from "../utils/serialQueue.js";
 
 // The default, WHEN_UNLOCKED, is unreadable for a background task on a locked phone.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

@@ -1,7 +1,7 @@
+import { createSerialQueue } from "../utils/serialQueue.js";
 import { deliverSosRequest, deliverWithdrawal, refreshDocuments } from "./deliveries.js";
 import { createJob } from "./job.js";
 import { assertCanSendRequests } from "./requestGuard.js";
-import { createSerialQueue } from "./serialQueue.js";
 
 function hasPendingWork({ withdrawals, sosRequest, areDocumentsStale }) {
   return withdrawals.length > 0 || sosRequest !== null || areDocumentsStale;

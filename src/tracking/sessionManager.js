@@ -1,7 +1,7 @@
+import { createSerialQueue } from "../utils/serialQueue.js";
 import { createDeviceStorage } from "../utils/userStorage.js";
 import { stopAllBackgroundUpdates } from "./locationUpdates.js";
 import { openSession } from "./openSession.js";
-import { createSerialQueue } from "./serialQueue.js";
 import { INITIAL_SESSION_STATE } from "./sessionState.js";
 
 // Lets a background launch queue a position before Auth has restored the sign-in.

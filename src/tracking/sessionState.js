@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
 import { logError } from "../utils/logError.js";
+import { createSerialQueue } from "../utils/serialQueue.js";
 import { createUserStorage } from "../utils/userStorage.js";
 import { discardEndedConsent } from "./consent.js";
-import { createSerialQueue } from "./serialQueue.js";
 import { readStoredState, writeChangedRecords } from "./storedState.js";
 
 export const INITIAL_SESSION_STATE = {
@@ -37,6 +37,11 @@ export const INITIAL_SESSION_STATE = {
   isClosed: false,
 };
 
+function hasNewViewer(previousShare, share) {
+  if (share === previousShare || !share || !previousShare) return false;
+  return share.viewerIds.some((viewerId) => !previousShare.viewerIds.includes(viewerId));
+}
+
 /** Loads the tracking state of `uid`. Every update is checked for ended consent and persisted. */
 export async function loadSessionState(device, uid) {
   const userStorage = createUserStorage(device.storage, uid);
@@ -58,7 +63,11 @@ export async function loadSessionState(device, uid) {
     const state = store.getState();
     if (state.isClosed) return;
     const nowMs = Date.now();
-    store.setState(discardEndedConsent({ ...state, ...changes, updatedAtMs: nowMs }, nowMs));
+    const nextState = discardEndedConsent({ ...state, ...changes, updatedAtMs: nowMs }, nowMs);
+    // The server deletes a fix that nobody may read. Forgetting the last upload makes one due, so
+    // that a new viewer does not wait for the heartbeat.
+    const isUploadDue = hasNewViewer(state.share, nextState.share);
+    store.setState(isUploadDue ? { ...nextState, lastUpload: null } : nextState);
   }
 
   return {

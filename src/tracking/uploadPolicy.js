@@ -32,6 +32,15 @@ function isDue(position, { queuedPosition, lastUpload, mode, nowMs }) {
   return hasMoved(lastUpload.position, position, mode);
 }
 
+// After the clock is set back, these are in the future and would suspend uploads until then.
+function discardFutureHistory({ queuedPosition, lastUpload }, nowMs) {
+  const isQueueUsable = queuedPosition && !isFutureTime(queuedPosition.recordedAtMs, nowMs);
+  return {
+    queuedPosition: isQueueUsable ? queuedPosition : null,
+    lastUpload: lastUpload && lastUpload.sentAtMs <= nowMs ? lastUpload : null,
+  };
+}
+
 /**
  * The upload cadence, for `mode` "background", "foreground" or "sos".
  *
@@ -40,9 +49,8 @@ function isDue(position, { queuedPosition, lastUpload, mode, nowMs }) {
  * time to send it (`uploadAtMs`, null if there is none) and the time to request a fresh position
  * if the OS delivers none (`heartbeatAtMs`).
  */
-export function planUpload({ position, queuedPosition, lastUpload: storedUpload, mode, nowMs }) {
-  // After the clock is set back, `sentAtMs` is in the future and would suspend uploads until then.
-  const lastUpload = storedUpload && storedUpload.sentAtMs <= nowMs ? storedUpload : null;
+export function planUpload({ position, mode, nowMs, ...history }) {
+  const { queuedPosition, lastUpload } = discardFutureHistory(history, nowMs);
   const context = { queuedPosition, lastUpload, mode, nowMs };
   const shouldQueue = position && isInOrder(position, context) && isDue(position, context);
   const nextPosition = shouldQueue ? position : queuedPosition;

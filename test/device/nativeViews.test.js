@@ -1,0 +1,156 @@
+import { act, render, screen } from "@testing-library/react-native";
+import { CameraView } from "expo-camera";
+import { createRef } from "react";
+import { Platform } from "react-native";
+import NativeMapView, { Marker } from "react-native-maps";
+import { METERS_PER_DEGREE } from "../../functions/domain/geometry.js";
+import MapMarker from "../../src/device/MapMarker.js";
+import MapView from "../../src/device/MapView.js";
+import QrScanner from "../../src/device/QrScanner.js";
+
+jest.mock("expo-camera", () => ({ CameraView: "CameraView" }));
+jest.mock("react-native-maps", () => ({
+  __esModule: true,
+  default: "NativeMap",
+  Marker: "Marker",
+}));
+
+const LAYOUT_EVENT = { nativeEvent: { layout: { width: 400, height: 800 } } };
+const REGION = { latitude: 60, longitude: 10, latitudeDelta: 0.04, longitudeDelta: 0.04 };
+const EDGE_PADDING = { top: 100, right: 40, bottom: 340, left: 40 };
+
+const nativeHandle = { fitToCoordinates: jest.fn(), redraw: jest.fn() };
+const renderNative = (element) => render(element, { createNodeMock: () => nativeHandle });
+const getProps = (type) => screen.UNSAFE_getByType(type).props;
+const emitMapEvent = (name, event) => act(() => getProps(NativeMapView)[name](event));
+
+function renderReadyMap(props) {
+  renderNative(<MapView initialCenter={null} isDark={false} {...props} />);
+  emitMapEvent("onLayout", LAYOUT_EVENT);
+  emitMapEvent("onMapReady");
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe("MapView", () => {
+  test("is ready only once it is both created and laid out", () => {
+    const onReady = jest.fn();
+    renderNative(<MapView initialCenter={null} onReady={onReady} />);
+
+    emitMapEvent("onMapReady");
+    expect(onReady).not.toHaveBeenCalled();
+
+    emitMapEvent("onLayout", LAYOUT_EVENT);
+    expect(onReady).toHaveBeenCalledTimes(1);
+  });
+
+  test("bottomInset does not add to the padding of a fit", () => {
+    const ref = createRef();
+    renderReadyMap({ ref, bottomInset: 300 });
+
+    ref.current.fitCoordinates([{ lat: 40, lng: -75 }], {
+      edgePadding: EDGE_PADDING,
+      isAnimated: true,
+    });
+
+    const [, { edgePadding }] = nativeHandle.fitToCoordinates.mock.lastCall;
+    expect(edgePadding.bottom + getProps(NativeMapView).mapPadding.bottom).toBe(340);
+  });
+
+  test("one coordinate is fitted as an area 200 m across", () => {
+    const ref = createRef();
+    renderReadyMap({ ref });
+
+    ref.current.fitCoordinates([{ lat: 40, lng: -75 }], { edgePadding: EDGE_PADDING });
+
+    const [[southWest, northEast]] = nativeHandle.fitToCoordinates.mock.lastCall;
+    expect((northEast.latitude - southWest.latitude) * METERS_PER_DEGREE).toBeCloseTo(200);
+  });
+
+  test("a long press at longitude -367.8 is reported at -7.8", () => {
+    const onLongPress = jest.fn();
+    renderReadyMap({ onLongPress });
+
+    emitMapEvent("onLongPress", {
+      nativeEvent: { coordinate: { latitude: 40, longitude: -367.8 } },
+    });
+
+    expect(onLongPress).toHaveBeenCalledWith({ lat: 40, lng: expect.closeTo(-7.8) });
+  });
+
+  test.each([
+    ["press", 1],
+    ["marker-press", 0],
+  ])("a %s calls onPress %i times", (action, expectedCount) => {
+    const onPress = jest.fn();
+    renderReadyMap({ onPress });
+
+    emitMapEvent("onPress", { nativeEvent: { action } });
+
+    expect(onPress).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  test("a camera move reports meters per point", () => {
+    const onScaleChange = jest.fn();
+    renderReadyMap({ onScaleChange });
+
+    emitMapEvent("onRegionChangeComplete", REGION);
+
+    expect(onScaleChange).toHaveBeenCalledWith(expect.closeTo(5.56));
+  });
+
+  test("a theme change recreates only Android's map, at the same region", () => {
+    renderReadyMap();
+    const { initialRegion } = getProps(NativeMapView);
+    emitMapEvent("onRegionChangeComplete", REGION);
+
+    screen.rerender(<MapView initialCenter={null} isDark />);
+
+    expect(getProps(NativeMapView)).toMatchObject({
+      userInterfaceStyle: "dark",
+      initialRegion: Platform.select({ ios: initialRegion, android: REGION }),
+    });
+  });
+});
+
+describe("MapMarker", () => {
+  const createMarker = (redrawKey) => (
+    <MapMarker
+      coordinate={{ lat: 40, lng: -75 }}
+      width={80}
+      height={60}
+      anchorY={1}
+      redrawKey={redrawKey}
+    />
+  );
+
+  test("anchorY 1 puts the bottom edge at the coordinate on both maps", () => {
+    renderNative(createMarker("now"));
+
+    expect(getProps(Marker)).toMatchObject({
+      anchor: { x: 0.5, y: 1 },
+      centerOffset: { x: 0, y: -30 },
+    });
+  });
+
+  test.each([
+    ["now", 0],
+    ["2 min", 1],
+  ])("redrawKey going from now to %s redraws %i times", (redrawKey, expectedCount) => {
+    renderNative(createMarker("now"));
+    nativeHandle.redraw.mockClear();
+
+    screen.rerender(createMarker(redrawKey));
+
+    expect(nativeHandle.redraw).toHaveBeenCalledTimes(expectedCount);
+  });
+});
+
+test("QrScanner delivers the text of a scanned code", () => {
+  const onScan = jest.fn();
+  renderNative(<QrScanner onScan={onScan} />);
+
+  getProps(CameraView).onBarcodeScanned({ type: "qr", data: "porchlight://i/K7QM4XPD" });
+
+  expect(onScan).toHaveBeenCalledWith("porchlight://i/K7QM4XPD");
+});
