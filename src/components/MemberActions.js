@@ -15,7 +15,7 @@ import SwitchRow from "./SwitchRow.js";
 import { showToast } from "../utils/toasts.js";
 
 /** The "can see me" switch, Rename and Remove for one connection. */
-export default function MemberActions({ connection, onRename }) {
+export default function MemberActions({ connection, onRename, onRemoved }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { firebase } = useRuntime();
@@ -30,6 +30,7 @@ export default function MemberActions({ connection, onRename }) {
       return;
     await removeConnection(firebase, connection.memberId);
     showToast(t("member.removed", { name }));
+    onRemoved();
   });
 
   function getViewerSubtitle() {

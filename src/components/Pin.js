@@ -62,5 +62,12 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   detail: { flexShrink: 0 },
   head: { ...floatingShadow, padding: 3, borderRadius: radius.pill },
-  tip: { position: "absolute", bottom: 3, width: 14, height: 14, transform: [{ rotate: "45deg" }] },
+  tip: {
+    ...floatingShadow,
+    position: "absolute",
+    bottom: 3,
+    width: 14,
+    height: 14,
+    transform: [{ rotate: "45deg" }],
+  },
 });

@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useLocationPermission } from "../hooks/useLocationPermission.js";
 import { useRuntime } from "../hooks/useRuntime.js";
+import { useSharing } from "../hooks/useSharing.js";
 import Button from "./Button.js";
 import {
   ClockIcon,
@@ -16,7 +16,7 @@ import Notice from "./Notice.js";
 /** Explains one result of `getSharingNoticeIds` and offers its remedy. */
 export default function SharingNotice({ noticeId, ...noticeProps }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { setIsSharing } = useSharing();
   const { links } = useRuntime().device;
   const { requestBackgroundPermission } = useLocationPermission();
 
@@ -26,7 +26,7 @@ export default function SharingNotice({ noticeId, ...noticeProps }) {
   };
   const startAction = {
     label: t("sharing.useThisPhone"),
-    onPress: () => navigation.navigate("StartSharing"),
+    onPress: () => setIsSharing(true),
   };
   const backgroundAction = {
     label: t("notices.whileInUse.action"),

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Switch } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import * as appState from "./appState.js";
+import * as backButton from "./backButton.js";
 import * as battery from "./battery.js";
 import * as camera from "./camera.js";
 import * as clipboard from "./clipboard.js";
@@ -28,6 +29,7 @@ export function createDeviceAdapters() {
   keepSplashScreenVisible();
   return {
     appState,
+    backButton,
     battery,
     camera,
     clipboard,

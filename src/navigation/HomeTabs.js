@@ -68,7 +68,13 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.pill,
   },
-  label: { marginTop: spacing.xs, fontSize: 11, lineHeight: 15, fontWeight: "600" },
+  label: {
+    marginHorizontal: -spacing.xs,
+    marginTop: spacing.xs,
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: "600",
+  },
   overlay: { position: "absolute" },
   hidden: { display: "none" },
 });

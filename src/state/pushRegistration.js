@@ -12,12 +12,13 @@ function configureNotifications({ device, i18n }) {
 /** Makes `token` this device's push token on the account, replacing its previous token. */
 export async function applyPushToken({ firebase }, store, token) {
   const { profile, pushToken: previousToken } = store.getState();
+  if (previousToken && previousToken !== token) await unregisterPushToken(firebase, previousToken);
+  // Stored before it is registered, so that sign-out removes it even if the response is lost.
   store.setState({ pushToken: token });
   if (profile.pushTokens.includes(token)) return;
   // A password change removes this token while the ID token is still valid. It must not return.
   await verifySignIn(firebase);
   await registerPushToken(firebase, token);
-  if (previousToken && previousToken !== token) await unregisterPushToken(firebase, previousToken);
 }
 
 export async function refreshNotificationPermission(runtime, store) {

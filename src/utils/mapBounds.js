@@ -1,4 +1,4 @@
-import { offsetCoordinate } from "../../functions/domain/geometry.js";
+import { getDistanceM, offsetCoordinate } from "../../functions/domain/geometry.js";
 
 /** Returns the south-west and north-east corners of the square around a circle. */
 export function getBoundingCorners(center, radiusM) {
@@ -6,4 +6,11 @@ export function getBoundingCorners(center, radiusM) {
     offsetCoordinate(center, { northM: -radiusM, eastM: -radiusM }),
     offsetCoordinate(center, { northM: radiusM, eastM: radiusM }),
   ];
+}
+
+/** Widens `coordinates` that all lie within `radiusM`, so that fitting them still shows streets. */
+export function padToMinimumRadius(coordinates, radiusM) {
+  const [first] = coordinates;
+  const isWithinRadius = coordinates.every((other) => getDistanceM(first, other) < radiusM);
+  return isWithinRadius ? getBoundingCorners(first, radiusM) : coordinates;
 }

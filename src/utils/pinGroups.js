@@ -1,21 +1,23 @@
-import { getDistanceM } from "../../functions/domain/geometry.js";
+import { getDistanceM, normalizeLongitude } from "../../functions/domain/geometry.js";
 
-// Pins closer than this on both axes, in points, would cover each other.
-const MIN_HORIZONTAL_GAP = 112;
-const MIN_VERTICAL_GAP = 76;
+// Two pins cover each other if they are within one of these distances, in points, on both axes.
+const OVERLAP_DISTANCES = [
+  { horizontal: 60, vertical: 76 }, // An avatar over an avatar or a label.
+  { horizontal: 112, vertical: 26 }, // A label over a label.
+];
 
 function arePinsOverlapping(first, second, metersPerPoint) {
   const horizontalM = getDistanceM(first, { lat: first.lat, lng: second.lng });
   const verticalM = getDistanceM(first, { lat: second.lat, lng: first.lng });
-  return (
-    horizontalM <= MIN_HORIZONTAL_GAP * metersPerPoint &&
-    verticalM <= MIN_VERTICAL_GAP * metersPerPoint
+  return OVERLAP_DISTANCES.some(
+    ({ horizontal, vertical }) =>
+      horizontalM <= horizontal * metersPerPoint && verticalM <= vertical * metersPerPoint,
   );
 }
 
 /**
  * Partitions `memberIds` into arrays of members whose pins would overlap at `metersPerPoint`.
- * The group's pin belongs at the fix of its first member. Members without a fix are omitted.
+ * Members without a fix are omitted.
  */
 export function groupOverlappingPins(memberIds, fixes, metersPerPoint) {
   const groups = [];
@@ -27,4 +29,17 @@ export function groupOverlappingPins(memberIds, fixes, metersPerPoint) {
     else groups.push([memberId]);
   }
   return groups;
+}
+
+/** Returns the mean of `coordinates`, which may lie on both sides of the antimeridian. */
+export function getMeanCoordinate(coordinates) {
+  const referenceLng = coordinates[0].lng;
+  const getMean = (getValue) =>
+    coordinates.reduce((sum, coordinate) => sum + getValue(coordinate), 0) / coordinates.length;
+  return {
+    lat: getMean(({ lat }) => lat),
+    lng: normalizeLongitude(
+      referenceLng + getMean(({ lng }) => normalizeLongitude(lng - referenceLng)),
+    ),
+  };
 }

@@ -1,5 +1,6 @@
 import PhoneSafeAreaProvider from "../components/PhoneSafeAreaProvider.js";
 import QrScanner from "../components/QrScanner.js";
+import Switch from "../components/Switch.js";
 import { loadStreetFeatures } from "../map/loadStreetFeatures.js";
 import MapCircle from "../map/MapCircle.js";
 import MapMarker from "../map/MapMarker.js";
@@ -23,6 +24,8 @@ export const browserDevice = {
     isForeground: () => phoneStore.getState().isForeground,
     subscribeToForeground: (listener) => subscribeToPhoneField("isForeground", listener),
   },
+  // The preview imitates an iPhone, which has no back button.
+  backButton: { subscribeToPresses: () => () => {} },
   battery: {
     async getBatteryStatus() {
       const { batteryPct, isCharging } = phoneStore.getState();
@@ -53,4 +56,5 @@ export const browserDevice = {
   MapView,
   QrScanner,
   SafeAreaProvider: PhoneSafeAreaProvider,
+  Switch,
 };

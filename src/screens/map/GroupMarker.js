@@ -7,22 +7,24 @@ import { useNowMs, useRuntime } from "../../hooks/useRuntime.js";
 import { useSessionStore } from "../../hooks/useSession.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { getMemberName, getShortMemberName, isFixStale } from "../../utils/members.js";
+import { getMeanCoordinate } from "../../utils/pinGroups.js";
 
-/** The shared pin of `connections`, at the fix of the first. */
+/** The shared pin of `connections`, at the mean of their fixes. */
 export default function GroupMarker({ connections, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { MapMarker } = useRuntime().device;
   const { formatList } = useFormatters();
   const nowMs = useNowMs();
-  const fix = useSessionStore(({ fixes }) => fixes[connections[0].memberId]);
-  const staleConnections = useSessionStore(
-    useShallow(({ fixes }) =>
-      connections.filter(({ memberId }) => fixes[memberId] && isFixStale(fixes[memberId], nowMs)),
-    ),
+  const fixes = useSessionStore(
+    useShallow((state) => connections.map(({ memberId }) => state.fixes[memberId])),
   );
-  if (!fix) return null;
+  // The parent regroups in the same update that removes a fix.
+  if (fixes.includes(undefined)) return null;
 
+  const staleConnections = connections.filter((connection, index) =>
+    isFixStale(fixes[index], nowMs),
+  );
   const label = formatList(connections.map(getMemberName));
   const name =
     connections.length === 2
@@ -32,7 +34,7 @@ export default function GroupMarker({ connections, onPress }) {
   return (
     <MapMarker
       {...PIN_SIZE}
-      coordinate={fix}
+      coordinate={getMeanCoordinate(fixes)}
       anchorY={1}
       zIndex={1}
       accessibilityLabel={label}

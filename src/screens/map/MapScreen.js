@@ -1,11 +1,12 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "../../components/IconButton.js";
 import { LocateFixedIcon, XIcon } from "../../components/icons.js";
 import { useConnection } from "../../hooks/useMembers.js";
+import { useRuntime } from "../../hooks/useRuntime.js";
 import { CONTROL_HEIGHT, TAB_BAR_HEIGHT, spacing } from "../../theme/layout.js";
 import LiveMap from "./LiveMap.js";
 import MapNotices from "./MapNotices.js";
@@ -19,6 +20,7 @@ const MAX_DETAIL_HEIGHT = 480;
 /** The route parameter `memberId` selects the member whose detail sheet is open. */
 export default function MapScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const { backButton } = useRuntime().device;
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const selectedId = route.params?.memberId;
@@ -32,14 +34,10 @@ export default function MapScreen({ navigation, route }) {
   const closeDetail = useCallback(() => selectMember(undefined), [selectMember]);
 
   useFocusEffect(
-    useCallback(() => {
-      if (!selectedId) return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        closeDetail();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [selectedId, closeDetail]),
+    useCallback(
+      () => (selectedId ? backButton.subscribeToPresses(closeDetail) : undefined),
+      [backButton, selectedId, closeDetail],
+    ),
   );
 
   function showEveryone() {

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
 import Button from "../../components/Button.js";
 import Card from "../../components/Card.js";
 import { UserPlusIcon, UsersIcon } from "../../components/icons.js";
@@ -7,25 +8,29 @@ import ListRow from "../../components/ListRow.js";
 import StateMessage from "../../components/StateMessage.js";
 import { useAcceptedConnections } from "../../hooks/useMembers.js";
 import { useNowMs } from "../../hooks/useRuntime.js";
-import { isFixVisible, isSosActive } from "../../utils/members.js";
+import { useSessionStore } from "../../hooks/useSession.js";
+import { getMemberStatus, isFixVisible } from "../../utils/members.js";
 import MemberRow from "./MemberRow.js";
 
 // iOS allows about 50 reverse lookups a minute, and each moving member needs up to 4.
 const MAX_GEOCODED_ROW_COUNT = 8;
 
-function getSortRank(connection, nowMs) {
-  if (isSosActive(connection, nowMs)) return 0;
-  return isFixVisible(connection, nowMs) ? 1 : 2;
-}
+const STATUS_ORDER = ["sos", "sharing", "stale", "locating", "paused"];
 
 export default function MemberList({ groupIds, onShowEveryone, onSelectMember }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNowMs();
   const allConnections = useAcceptedConnections();
-  const connections = allConnections
-    .filter(({ memberId }) => groupIds?.includes(memberId) ?? true)
-    .sort((first, second) => getSortRank(first, nowMs) - getSortRank(second, nowMs));
+  const connections = useSessionStore(
+    useShallow(({ fixes }) => {
+      const getRank = (connection) =>
+        STATUS_ORDER.indexOf(getMemberStatus(connection, fixes[connection.memberId], nowMs));
+      return allConnections
+        .filter(({ memberId }) => groupIds?.includes(memberId) ?? true)
+        .sort((first, second) => getRank(first) - getRank(second));
+    }),
+  );
   const sharingCount = connections.filter((connection) => isFixVisible(connection, nowMs)).length;
 
   const inviteButton = (

@@ -6,10 +6,10 @@ import { PIN_SIZE } from "../../components/Pin.js";
 import { useRuntime, useTrackerStore } from "../../hooks/useRuntime.js";
 import { useSession, useSessionStore } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/layout.js";
-import { getBoundingCorners } from "../../utils/mapBounds.js";
+import { padToMinimumRadius } from "../../utils/mapBounds.js";
 
-const CONTEXT_RADIUS_M = 120;
-const HORIZONTAL_PADDING = 68;
+const MIN_VISIBLE_RADIUS_M = 200;
+const HORIZONTAL_PADDING = 80;
 const MIN_VIEWPORT_HEIGHT = 80;
 
 /**
@@ -42,17 +42,12 @@ export function useMapCamera(
       ...Object.values(fixes),
       tracker.store.getState().ownPosition,
     ];
-    const corners = targets
-      .filter(Boolean)
-      .flatMap((target) => getBoundingCorners(target, CONTEXT_RADIUS_M));
-    if (corners.length === 0) return;
+    const coordinates = targets.filter(Boolean);
+    if (coordinates.length === 0) return;
 
-    const bottom = bottomInset + spacing.lg;
-    const top = Math.min(
-      topInset + PIN_SIZE.height - spacing.xl,
-      frame.height - bottom - MIN_VIEWPORT_HEIGHT,
-    );
-    mapRef.current.fitCoordinates(corners, {
+    const bottom = bottomInset + spacing.xxl;
+    const top = Math.min(topInset + PIN_SIZE.height, frame.height - bottom - MIN_VIEWPORT_HEIGHT);
+    mapRef.current.fitCoordinates(padToMinimumRadius(coordinates, MIN_VISIBLE_RADIUS_M), {
       edgePadding: { top, bottom, left: HORIZONTAL_PADDING, right: HORIZONTAL_PADDING },
       isAnimated: hasFittedRef.current && !isMotionReduced,
     });

@@ -1,5 +1,5 @@
 import { offsetCoordinate } from "../../../functions/domain/geometry.js";
-import { groupOverlappingPins } from "../../../src/utils/pinGroups.js";
+import { getMeanCoordinate, groupOverlappingPins } from "../../../src/utils/pinGroups.js";
 
 const ORIGIN = { lat: 40, lng: -75 };
 const DISTANT_FIXES = { a: ORIGIN, b: offsetCoordinate(ORIGIN, { eastM: 500 }) };
@@ -23,4 +23,12 @@ test("members on both sides of the antimeridian share a pin", () => {
 
 test("a member without a fix has no pin", () => {
   expect(groupOverlappingPins(["a", "b"], { b: ORIGIN }, 1)).toEqual([["b"]]);
+});
+
+test("the mean of coordinates across the antimeridian lies between them", () => {
+  const coordinates = [
+    { lat: 10, lng: 179 },
+    { lat: 20, lng: -177 },
+  ];
+  expect(getMeanCoordinate(coordinates)).toEqual({ lat: 15, lng: -179 });
 });

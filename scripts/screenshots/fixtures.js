@@ -1,0 +1,93 @@
+import { randomUUID } from "node:crypto";
+import path from "node:path";
+import { closeDemoFamily, seedDemoFamily } from "../../dev/demo/seedDemoFamily.js";
+import { isRightToLeftLanguage, resolveLanguage } from "../../functions/domain/languages.js";
+import { createI18n } from "../../src/i18n/createI18n.js";
+import { test as browserTest, expect } from "../../test/browser/support/fixtures.js";
+import { createTestUser } from "../../test/support/emulator.js";
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../../screenshots");
+const STABILITY_INTERVAL_MS = 350;
+
+/** Writes a screenshot to `filePath` until two consecutive ones are equal. */
+async function captureStableScreenshot(page, filePath) {
+  let previousImage = Buffer.alloc(0);
+  const isStable = async () => {
+    const image = await page.screenshot({ path: filePath, animations: "disabled" });
+    const isMapBusy =
+      (await page.locator('[data-testid="street-map"][aria-busy="true"]:visible').count()) > 0;
+    const isUnchanged = image.equals(previousImage);
+    previousImage = image;
+    return isUnchanged && !isMapBusy;
+  };
+  await expect.poll(isStable, { intervals: [STABILITY_INTERVAL_MS] }).toBe(true);
+}
+
+/** Adds controls that take translation keys, so that one scene runs in every language. */
+function createSceneControls({ page, answerDialog }, t, outputDirectory) {
+  const findControl = (role, key, values) => page.getByRole(role, { name: t(key, values) }).last();
+  return {
+    captureScreen: (name) =>
+      captureStableScreenshot(page, path.join(outputDirectory, `${name}.png`)),
+    pressButton: (key, values) =>
+      page
+        .getByRole("button", { name: t(key, values), exact: true })
+        .last()
+        .click(),
+    pressRow: (key, values) => findControl("button", key, values).click(),
+    pressSwitch: (key, values) => findControl("switch", key, values).click(),
+    pressRadio: (key) => findControl("radio", key).click(),
+    openTab: (key) => findControl("tab", key).click(),
+    fillField: (key, text, values) =>
+      page.getByLabel(t(key, values), { exact: true }).last().fill(text),
+    chooseInDialog: (key) => answerDialog(t(key)),
+    waitForText: (key, values) =>
+      page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+    goBack: () => page.getByLabel(/back$/i).filter({ visible: true }).last().click(),
+    stallRequests: (urlPattern) => page.route(urlPattern, () => {}),
+  };
+}
+
+export const test = browserTest.extend({
+  async family({}, provideFixture) {
+    const family = await seedDemoFamily(`.${randomUUID().slice(0, 4)}`);
+    await provideFixture(family);
+    await closeDemoFamily(family);
+  },
+
+  async newUser({}, provideFixture) {
+    await provideFixture(await createTestUser({ displayName: "Noor Haddad" }));
+  },
+
+  /** Like `openPhone`, in the project's language and size. With a `user`, it ends on the Map. */
+  async openScene({ openPhone, colorScheme, locale, viewport }, provideFixture, { project }) {
+    const language = resolveLanguage([locale]);
+    const { t } = createI18n(language);
+    await provideFixture(async ({ phoneState, ...options } = {}) => {
+      const phone = await openPhone({
+        ...options,
+        colorScheme,
+        locale,
+        viewport,
+        deviceScaleFactor: 2,
+        phoneState: { isRightToLeft: isRightToLeftLanguage(language), ...phoneState },
+      });
+      const scene = {
+        ...phone,
+        t,
+        ...createSceneControls(phone, t, path.join(OUTPUT_DIRECTORY, project.name)),
+      };
+      if (options.user) {
+        await scene.pressButton("common.notNow");
+        await scene.waitForMap();
+      }
+      return scene;
+    });
+  },
+});
+
+export async function startSharing(scene, count = 4) {
+  await scene.pressSwitch("sharing.switchLabel");
+  await scene.pressButton("startSharing.submit", { count });
+  await scene.waitForText("sharing.visibleTo", { count });
+}
