@@ -38,9 +38,9 @@ export default function MapView({
     onScaleChange?.(getMetersPerPoint(map.getCenter().lat, map.getZoom())),
   );
   const createMap = useEffectEvent(
-    () =>
+    (container) =>
       new MapLibreMap({
-        container: containerRef.current,
+        container,
         center: initialCenter ?? { lat: 20, lng: -40 },
         zoom: initialCenter ? STREET_ZOOM : 0,
         interactive: isInteractive,
@@ -54,7 +54,7 @@ export default function MapView({
   );
 
   useEffect(() => {
-    const createdMap = createMap();
+    const createdMap = createMap(containerRef.current);
     createdMap.touchZoomRotate.disableRotation();
     createdMap.keyboard.disableRotation();
     createdMap.on("movestart", () => setIsDrawing(true));
