@@ -1,9 +1,11 @@
 import { html } from "./html.js";
 
 const LOGO_SHAPES = html`
-  <rect width="36" height="36" rx="10" fill="#5B3DF5" />
-  <path d="M18 6l9 7-3 13-6 4-6-4-3-13z" fill="#FFFFFF" />
-  <circle cx="18" cy="18" r="4.5" fill="#FFB020" />
+  <g transform="translate(18 18) scale(0.36)">
+    <rect x="-50" y="-50" width="100" height="100" rx="27" fill="#5B3DF5" />
+    <path d="M0-38 29-16V9L0 39-29 9V-16Z" fill="#FFFFFF" />
+    <circle cy="-3" r="14" fill="#FFB020" stroke="#FFE9C2" stroke-width="6" />
+  </g>
 `;
 
 function renderPin(position, color) {

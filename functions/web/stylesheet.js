@@ -18,7 +18,7 @@ body {
 }
 header { display: flex; align-items: center; gap: 10px; font-size: 1.2rem; font-weight: 700; }
 main { display: flex; flex-direction: column; gap: 16px; margin: 24px 0; }
-h1 { font-size: 1.875rem; font-weight: 800; line-height: 1.2; }
+h1 { font-size: 1.875rem; font-weight: 800; line-height: 1.2; text-wrap: balance; }
 h2 { font-size: 1rem; font-weight: 700; }
 p { color: var(--secondary); }
 a { color: var(--accent); font-weight: 600; text-decoration: none; }
@@ -37,7 +37,7 @@ footer a { padding: 12px 0; font-size: 0.875rem; }
 }
 .button.filled { background: var(--accent-fill); color: #ffffff; }
 .buttons { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 4px; }
-.buttons .button { flex: 1 1 7rem; }
+.buttons .button { flex: 1 1 8.5rem; }
 .code {
   padding: 4px 0; color: var(--text); font-size: 1.875rem; font-weight: 800;
   letter-spacing: 0.1em; text-align: center; -webkit-user-select: all; user-select: all;

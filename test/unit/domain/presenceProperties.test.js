@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { getDistanceM, offsetCoordinate } from "../../../functions/domain/geometry.js";
 import {
   ALERT_SUPPRESSION_MS,
