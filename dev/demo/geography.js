@@ -20,13 +20,10 @@ export const SCHOOL_ROUTE = [
   DEMO_PLACES.school.coordinate,
 ];
 
-/** Buena Vista Avenue West, along the park. */
+/** Buena Vista Avenue East, along the park. */
 export const PARK_ROUTE = [
-  { lat: 37.76897, lng: -122.44336 },
-  { lat: 37.76761, lng: -122.44386 },
-  { lat: 37.76708, lng: -122.44377 },
-  { lat: 37.76668, lng: -122.44355 },
-  { lat: 37.76644, lng: -122.44315 },
-  { lat: 37.76615, lng: -122.44301 },
-  { lat: 37.76593, lng: -122.44258 },
+  { lat: 37.76595, lng: -122.44194 },
+  { lat: 37.76648, lng: -122.44125 },
+  { lat: 37.76696, lng: -122.44067 },
+  { lat: 37.76751, lng: -122.44035 },
 ];
