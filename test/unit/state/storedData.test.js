@@ -1,0 +1,117 @@
+import { advanceTime, startAppState } from "./stateFixture.js";
+import { createUserStorage } from "../../../src/utils/userStorage.js";
+import {
+  MOM,
+  MOM_WITH_SOS,
+  USER,
+  buildError,
+  buildEvent,
+  buildFix,
+  buildPlace,
+  buildProfile,
+} from "./records.js";
+
+const STORED_RECORDS = {
+  profile: buildProfile(),
+  connections: [MOM],
+  fixes: { mom: buildFix() },
+  places: [buildPlace()],
+  newestEvents: [buildEvent("a")],
+};
+const NO_SNAPSHOTS = Object.fromEntries(
+  Object.keys(STORED_RECORDS).map((name) => [name, undefined]),
+);
+const OTHER_USER = { uid: "kim", email: "kim@example.com" };
+
+const startOnline = (records) => startAppState({ records: { ...STORED_RECORDS, ...records } });
+
+/** Ends `app` and starts it again offline. By default Auth has not reported a user yet. */
+async function restartOffline(app, { user, nowMs } = {}) {
+  app.stopLifecycle();
+  await advanceTime();
+  const records = { ...NO_SNAPSHOTS, user };
+  return startAppState({ storage: app.storage, isOnline: false, records, nowMs });
+}
+
+async function getUserKeys({ storage }) {
+  return (await storage.getAllKeys()).filter((key) => key.includes(USER.uid));
+}
+
+describe("offline cold start", () => {
+  test("shows the stored data before Auth responds", async () => {
+    const app = await restartOffline(await startOnline());
+    expect(app.getAppState().isReady).toBe(true);
+    expect(app.getSessionState()).toMatchObject(STORED_RECORDS);
+  });
+
+  test("has no fix whose listener was denied", async () => {
+    const firstApp = await startOnline();
+    firstApp.backend.setRecords({ fixes: { mom: buildError("permission-denied") } });
+    const app = await restartOffline(firstApp);
+    expect(app.getSessionState().fixes).toEqual({});
+  });
+
+  test("has no fix of an SOS that ended while the app was closed", async () => {
+    const firstApp = await startOnline({ connections: [MOM_WITH_SOS] });
+    const app = await restartOffline(firstApp, { nowMs: MOM_WITH_SOS.memberSosEndsAtMs });
+    expect(app.getSessionState().fixes).toEqual({});
+  });
+});
+
+describe("corrupt stored data", () => {
+  test.each([
+    ["connections", { not: "a list" }, null],
+    ["connections", [null], null],
+    ["connections", [{ ...MOM, memberDisplayName: null }], null],
+    ["places", [{ name: "Home" }], null],
+    ["fixes", { mom: { lat: 40 } }, {}],
+    ["fixes", { mom: buildFix({ lat: null }) }, {}],
+    ["profile", "Sam", null],
+  ])("ignores only the slice %s with the value %j", async (sliceName, value, expectedValue) => {
+    const firstApp = await startOnline();
+    await createUserStorage(firstApp.storage, USER.uid).writeJson(`session.${sliceName}`, value);
+    const state = (await restartOffline(firstApp)).getSessionState();
+    expect(state[sliceName]).toEqual(expectedValue);
+    expect(state.newestEvents).toEqual(STORED_RECORDS.newestEvents);
+  });
+
+  test("does not prevent a start if every value is truncated JSON", async () => {
+    const { storage, stopLifecycle } = await startOnline();
+    stopLifecycle();
+    await advanceTime();
+    for (const key of await storage.getAllKeys()) await storage.setItem(key, '{"id":');
+    const app = await startAppState({ storage, records: STORED_RECORDS });
+    expect(app.getSessionState()).toMatchObject(STORED_RECORDS);
+  });
+});
+
+describe("stored data of a user", () => {
+  test("is not shown to another uid", async () => {
+    const app = await restartOffline(await startOnline(), { user: OTHER_USER });
+    expect(app.getSessionState()).toMatchObject({ profile: null, connections: null, places: null });
+    expect(app.getSessionState().fixes).toEqual({});
+  });
+
+  test.each([
+    ["on sign-out", null],
+    ["when another user signs in", OTHER_USER],
+  ])("is erased %s", async (title, user) => {
+    const app = await startOnline();
+    expect(await getUserKeys(app)).not.toEqual([]);
+    app.backend.setRecords({ user });
+    await advanceTime();
+    expect(await getUserKeys(app)).toEqual([]);
+  });
+
+  test("is erased if the sign-in was revoked while the app was closed", async () => {
+    const app = await restartOffline(await startOnline(), { user: null });
+    expect(await getUserKeys(app)).toEqual([]);
+  });
+
+  test("opens no session at the next start after sign-out", async () => {
+    const firstApp = await startOnline();
+    firstApp.backend.setRecords({ user: null });
+    const app = await restartOffline(firstApp);
+    expect(app.getAppState().session).toBeNull();
+  });
+});
