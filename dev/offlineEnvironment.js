@@ -1,4 +1,4 @@
-/** Environment variables that keep Expo and the Firebase tools from using the internet. */
+/** Environment variables that turn off downloads, telemetry and probes in Expo and Firebase. */
 export const OFFLINE_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: "1",
   EXPO_OFFLINE: "1",
