@@ -14,5 +14,14 @@ export function createRuntime({ config, device, firebase, placesIndex }) {
     body: i18n.t(`trackingNotification.${mode}.body`),
   });
   const tracker = createTracker({ firebase, device, getNotificationText });
-  return { config, device, firebase, placesIndex, i18n, tracker, appStore: createAppStore() };
+  return {
+    config,
+    device,
+    firebase,
+    placesIndex,
+    i18n,
+    tracker,
+    appStore: createAppStore(),
+    isBackgroundLaunch: !device.appState.isForeground(),
+  };
 }

@@ -1,6 +1,7 @@
 import { useHeaderHeight } from "@react-navigation/elements";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFocusedInputScroll } from "../hooks/useFocusedInputScroll.js";
 import { spacing } from "../theme/layout.js";
 import OfflineBanner from "./OfflineBanner.js";
 
@@ -8,6 +9,7 @@ import OfflineBanner from "./OfflineBanner.js";
 export default function Page({ footer, isScrollEnabled = true, children }) {
   const insets = useSafeAreaInsets();
   const headerHeight = useHeaderHeight();
+  const inputScrollProps = useFocusedInputScroll();
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   return (
     <KeyboardAvoidingView
@@ -16,6 +18,7 @@ export default function Page({ footer, isScrollEnabled = true, children }) {
       style={[styles.page, headerHeight === 0 && { paddingTop: insets.top }]}
     >
       <ScrollView
+        {...inputScrollProps}
         keyboardShouldPersistTaps="handled"
         scrollEnabled={isScrollEnabled}
         contentContainerStyle={[styles.content, !footer && bottomPadding]}

@@ -6,7 +6,7 @@ import AppText from "./AppText.js";
 import BatteryIcon from "./BatteryIcon.js";
 
 /** Android rasterizes a marker at a fixed size, so a pin neither overflows nor scales its text. */
-export const PIN_SIZE = { width: 184, height: 100 };
+export const PIN_SIZE = { width: 164, height: 100 };
 
 /** A map pin whose tip is at the bottom center. `children` is its avatar or avatar stack. */
 export default function Pin({ name, detail, fix, isSos = false, children }) {
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    maxWidth: PIN_SIZE.width - spacing.md,
+    maxWidth: PIN_SIZE.width - spacing.xs,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

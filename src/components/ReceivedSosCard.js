@@ -8,6 +8,7 @@ import { useRuntime } from "../hooks/useRuntime.js";
 import { useTabNavigation } from "../hooks/useTabNavigation.js";
 import { acknowledgeSos } from "../services/sosService.js";
 import { joinDetails } from "../utils/joinDetails.js";
+import { isFixStale } from "../utils/members.js";
 import Button from "./Button.js";
 import { CheckIcon } from "./icons.js";
 import SosCard from "./SosCard.js";
@@ -17,19 +18,20 @@ export default function ReceivedSosCard({ connection, hasMapButton = true }) {
   const { firebase } = useRuntime();
   const { formatAge } = useFormatters();
   const openTab = useTabNavigation();
-  const { memberId, memberSosStartedAtMs, isMemberSosAcknowledged } = connection;
+  const { memberId, isMemberSosAcknowledged } = connection;
   const { name, fix, nowMs } = useMember(connection);
   const address = useAddress(fix);
   const [sendAcknowledgement, isSending] = useRequest(() => acknowledgeSos(firebase, memberId));
 
+  // The age is that of the fix, which can be much older than the SOS.
+  function getLocationText() {
+    if (!fix) return t("member.status.locating");
+    const age = formatAge(fix.recordedAtMs, nowMs);
+    return joinDetails(address, isFixStale(fix, nowMs) ? t("member.lastSeen", { age }) : age);
+  }
+
   return (
-    <SosCard
-      title={t("alerts.event.sos", { name })}
-      subtitle={joinDetails(
-        fix ? address : t("member.status.locating"),
-        formatAge(memberSosStartedAtMs, nowMs),
-      )}
-    >
+    <SosCard title={t("alerts.event.sos", { name })} subtitle={getLocationText()}>
       {hasMapButton && (
         <Button
           label={t("sos.showOnMap")}

@@ -1,5 +1,6 @@
-import BottomSheet from "@gorhom/bottom-sheet";
-import { StyleSheet, View } from "react-native";
+import BottomSheet, { useBottomSheet } from "@gorhom/bottom-sheet";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useTheme } from "../hooks/useTheme.js";
 import { floatingShadow, radius, spacing } from "../theme/layout.js";
 
@@ -8,6 +9,22 @@ import { floatingShadow, radius, spacing } from "../theme/layout.js";
 function SheetHandle() {
   const { colors } = useTheme();
   return <View style={[styles.handle, { backgroundColor: colors.staleFill }]} />;
+}
+
+// A sheet scrolls only when fully expanded, and a screen reader cannot drag it there.
+function ResizeHandle() {
+  const { t } = useTranslation();
+  const { animatedIndex, collapse, expand } = useBottomSheet();
+  return (
+    <Pressable
+      role="button"
+      aria-label={t("common.resizeSheet")}
+      hitSlop={spacing.md}
+      onPress={() => (animatedIndex.get() > 0.5 ? collapse() : expand())}
+    >
+      <SheetHandle />
+    </Pressable>
+  );
 }
 
 function SheetBackground({ style }) {
@@ -22,7 +39,7 @@ export default function Sheet({ background = "page", ...props }) {
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      handleComponent={SheetHandle}
+      handleComponent={props.snapPoints ? ResizeHandle : SheetHandle}
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: colors[background] }}
       {...props}

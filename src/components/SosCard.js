@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useAnnouncement } from "../hooks/useAnnouncement.js";
 import { useTheme } from "../hooks/useTheme.js";
 import { radius, spacing } from "../theme/layout.js";
 import AppText from "./AppText.js";
@@ -7,6 +8,7 @@ import { SirenIcon } from "./icons.js";
 /** The red card of an SOS in progress. `children` are its buttons. */
 export default function SosCard({ title, subtitle, children }) {
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
     <View style={[styles.card, { backgroundColor: colors.sosFill }]}>
       <View accessible role="alert" style={styles.summary}>

@@ -1,4 +1,4 @@
-import { isLocationGranted } from "../utils/sharingNotices.js";
+import { isLocationGranted } from "../utils/locationPermission.js";
 import { useConfirmation } from "./useConfirmation.js";
 import { useRuntime } from "./useRuntime.js";
 

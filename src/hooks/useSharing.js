@@ -12,14 +12,10 @@ export function useSharingActivation() {
   const { store } = useSession();
   const { ensureLocationPermission } = useLocationPermission();
 
-  return async function activateSharing({
-    viewerIds,
-    sosExcludedUserIds = [],
-    expiresAtMs = null,
-  }) {
+  return async function activateSharing({ viewerIds, expiresAtMs = null }) {
     store.setState({ dismissedNoticeIds: [] });
     if (!(await ensureLocationPermission())) return false;
-    await tracker.activateSharing({ viewerIds, sosExcludedUserIds, expiresAtMs });
+    await tracker.activateSharing({ viewerIds, expiresAtMs });
     return true;
   };
 }
@@ -45,7 +41,7 @@ export function useSharing() {
     status: isPausePending ? "pausing" : status,
     isSharing: status === "active" || status === "otherDevice",
     isDisabled: status === "loading" || isStarting,
-    viewerCount: connections.filter(({ memberId }) => viewerIds?.includes(memberId)).length,
+    viewerIds: connections.map(({ memberId }) => memberId).filter((id) => viewerIds?.includes(id)),
     setIsSharing: (shouldShare) => (shouldShare ? startSharing() : tracker.pauseSharing()),
   };
 }

@@ -16,6 +16,7 @@ const REASONS_BY_ERROR_CODE = {
   // A failed fetch has code "internal" in the Functions SDK and "unknown" in lite Firestore.
   "functions/internal": "network",
   "functions/unavailable": "network",
+  "location-permission-required": "position-unavailable",
   offline: "offline",
   "position-unavailable": "position-unavailable",
   unavailable: "network",

@@ -1,6 +1,6 @@
-import { subscribeToAuthUser } from "../services/authService.js";
 import { logError } from "../utils/logError.js";
 import { clearUserStorage, createDeviceStorage } from "../utils/userStorage.js";
+import { watchAuthUser } from "./authUser.js";
 import { watchDeviceState } from "./deviceState.js";
 import { watchInviteLinks } from "./inviteLinks.js";
 import { restoreLanguage } from "./language.js";
@@ -24,6 +24,20 @@ async function applyAuthUser(runtime, user) {
     appStore.setState({ session: await openSession(runtime, user) });
   }
   await createDeviceStorage(device.storage).writeJson("lastUser", user);
+}
+
+async function handleAuthResult(runtime, user, { isResultTrusted }) {
+  const { appStore, device } = runtime;
+  // A false sign-out would erase pending withdrawals. A restart makes Auth read its storage again.
+  if (!user && !isResultTrusted && appStore.getState().session) {
+    await device.locale.restartApp();
+    return;
+  }
+  try {
+    await applyAuthUser(runtime, user);
+  } finally {
+    appStore.setState({ isReady: true });
+  }
 }
 
 // Auth reports its user only after a network request, which can take 60 s on a stalled connection.
@@ -53,10 +67,9 @@ export function startAppLifecycle(runtime) {
   const unsubscribeFunctions = [
     watchDeviceState(runtime),
     watchInviteLinks(runtime),
-    subscribeToAuthUser(runtime.firebase, (user) => {
-      enqueueTransition(() => applyAuthUser(runtime, user));
-      enqueueTransition(() => runtime.appStore.setState({ isReady: true }));
-    }),
+    watchAuthUser(runtime, (user, options) =>
+      enqueueTransition(() => handleAuthResult(runtime, user, options)),
+    ),
   ];
 
   return () => {

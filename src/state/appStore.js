@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { createCodedError } from "../utils/errors.js";
 
 /** Holds the state that does not belong to one account. */
 export function createAppStore() {
@@ -18,5 +19,5 @@ export function createAppStore() {
 /** Throws an error with code "offline" if the device has no connection. */
 export function assertOnline(appStore) {
   if (appStore.getState().isOnline) return;
-  throw Object.assign(new Error("Request not sent: isOnline=false"), { code: "offline" });
+  throw createCodedError("offline", "Request not sent: isOnline=false");
 }

@@ -1,5 +1,6 @@
 /** The requests that serverSync.js runs in order. Each records its result in the session state. */
 import { isSosActive } from "../../functions/domain/visibility.js";
+import { SOS_DURATION_MS } from "../../functions/domain/limits.js";
 import {
   fetchShare,
   pauseShare,
@@ -77,7 +78,19 @@ export async function deliverSosRequest(session, sosRequest) {
     if (isStillPending()) updateState({ sosRequest: null, hasSosAttemptFailed: true });
     return;
   }
-  await refreshDocuments(session);
-  // The request is still pending if another device replaced the SOS before the read.
-  if (isStillPending()) updateState({ sosRequest: null, hasSosAttemptFailed: false });
+  if (!isStillPending()) return;
+  // The SOS is sent even if the next read fails, so this copy stands in until that read succeeds.
+  updateState({
+    sosSession: {
+      sosId: sosRequest.sosId,
+      deviceId,
+      active: true,
+      endsAtMs: Date.now() + SOS_DURATION_MS,
+      recipientIds: [],
+      acknowledgedByIds: [],
+    },
+    sosRequest: null,
+    hasSosAttemptFailed: false,
+    areDocumentsStale: true,
+  });
 }

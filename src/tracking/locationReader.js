@@ -1,13 +1,10 @@
 import { SECOND_MS } from "../../functions/domain/time.js";
+import { isLocationGranted } from "../utils/locationPermission.js";
 import { withTimeout } from "../utils/withTimeout.js";
 import { isRecordedBefore, isValidPosition } from "./positions.js";
 import { offerPosition } from "./uploadQueue.js";
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
-
-export function isLocationGranted(permission) {
-  return permission?.status === "whileInUse" || permission?.status === "always";
-}
 
 /** Brings the location permission, and positions from every source, into the session state. */
 export function createLocationReader({ device, getState, updateState }, serverSync) {

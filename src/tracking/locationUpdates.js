@@ -1,7 +1,7 @@
 import { logError } from "../utils/logError.js";
 import { createSerialQueue } from "../utils/serialQueue.js";
 import { isReportingShare, isTrackingSos } from "./consent.js";
-import { isLocationGranted } from "./locationReader.js";
+import { isLocationGranted } from "../utils/locationPermission.js";
 
 const BACKGROUND_MODES = ["sharing", "sos"];
 

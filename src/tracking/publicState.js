@@ -28,7 +28,8 @@ function summarizeSos(state, nowMs) {
   return {
     status: getSosStatus(state, nowMs),
     endsAtMs: sosSession?.endsAtMs ?? null,
-    recipientIds: sosSession?.recipientIds ?? [],
+    recipientIds:
+      sosSession?.recipientIds.filter((id) => !state.share?.sosExcludedUserIds.includes(id)) ?? [],
     acknowledgedByIds: sosSession?.acknowledgedByIds ?? [],
     hasFailedAttempt: state.hasSosAttemptFailed,
   };

@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from "../../functions/domain/time.js";
 import { getCurrentUid, waitForRestoredUid } from "../services/authStateService.js";
-import { createCodedError } from "./errors.js";
+import { createCodedError } from "../utils/errors.js";
 
 const SIGN_IN_RESTORE_TIMEOUT_MS = 5 * SECOND_MS;
 

@@ -1,7 +1,7 @@
 import { activateShare, addShareMembers, setShareExpiry } from "../services/shareService.js";
 import { deliverWithdrawal, refreshDocuments } from "./deliveries.js";
-import { createCodedError } from "./errors.js";
-import { isLocationGranted } from "./locationReader.js";
+import { createCodedError } from "../utils/errors.js";
+import { isLocationGranted } from "../utils/locationPermission.js";
 import { addMembers } from "./withdrawals.js";
 
 /**
@@ -26,7 +26,13 @@ export function createShareActions(session, serverSync, locationReader) {
       throw createCodedError("location-permission-required", message);
     }
     const { deviceId } = getState();
-    await activateShare(firebase, uid, { deviceId, viewerIds, sosExcludedUserIds, expiresAtMs });
+    try {
+      await activateShare(firebase, uid, { deviceId, viewerIds, sosExcludedUserIds, expiresAtMs });
+    } catch (error) {
+      // The user is told that sharing did not start, but only the response may have been lost.
+      await serverSync.submitWithdrawal({ type: "activation", deviceId });
+      throw error;
+    }
     updateState({
       share: {
         state: "active",

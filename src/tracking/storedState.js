@@ -33,6 +33,7 @@ const SOS_SESSION_SHAPE = {
 const WITHDRAWAL_SHAPES = new Map([
   ["pause", {}],
   ["off", { deviceId: isString }],
+  ["activation", { deviceId: isString }],
   ["members", { viewerIds: isIdList, sosRecipientIds: isIdList }],
   ["sos", { sosId: isString }],
 ]);

@@ -4,7 +4,7 @@ import { uploadFix } from "../services/fixService.js";
 import { readBatteryStatus } from "./batteryStatus.js";
 import { getUploadAuthorization } from "./consent.js";
 import { refreshDocuments } from "./deliveries.js";
-import { isPermissionDenied } from "./errors.js";
+import { isPermissionDenied } from "../utils/errors.js";
 import { createJob } from "./job.js";
 import { MAX_CLOCK_SKEW_MS } from "./positions.js";
 import { assertCanSendRequests } from "./requestGuard.js";

@@ -3,6 +3,7 @@
  *
  * - `{ type: "pause" }`
  * - `{ type: "off", deviceId }`: `deviceId` lost its location permission
+ * - `{ type: "activation", deviceId }`: a pause, if the failed activation of `deviceId` took effect
  * - `{ type: "members", viewerIds, sosRecipientIds }`
  * - `{ type: "sos", sosId }`
  */
@@ -32,6 +33,7 @@ export function isWithdrawalApplicable({ share, sosSession }, withdrawal) {
     case "sos":
       return sosSession?.sosId === withdrawal.sosId && sosSession.active;
     case "off":
+    case "activation":
       return share?.state === "active" && share.reportingDeviceId === withdrawal.deviceId;
     default:
       return share !== null;

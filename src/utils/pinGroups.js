@@ -2,7 +2,7 @@ import { getDistanceM, normalizeLongitude } from "../../functions/domain/geometr
 
 // Two pins cover each other if they are within one of these distances, in points, on both axes.
 const OVERLAP_DISTANCES = [
-  { horizontal: 60, vertical: 76 }, // An avatar over an avatar or a label.
+  { horizontal: 84, vertical: 70 }, // An avatar inside the other pin's touch rectangle.
   { horizontal: 112, vertical: 26 }, // A label over a label.
 ];
 

@@ -1,6 +1,4 @@
-export function isLocationGranted(permission) {
-  return permission?.status === "always" || permission?.status === "whileInUse";
-}
+import { isLocationGranted } from "./locationPermission.js";
 
 /** Returns the tracker's `sharingStatus`, or "permissionNeeded" if this device cannot share. */
 export function getDisplayedSharingStatus({ sharingStatus, permission }, isSharingEnabled) {
@@ -27,6 +25,7 @@ export function getSharingNoticeIds(trackerState, { isSharingEnabled, isOnline }
     servicesOff: isReporting && permission?.areServicesEnabled === false,
     wrongClock: isReporting && uploadProblem === "clock",
     uploadRefused: isReporting && uploadProblem === "refused",
+    unreachable: isReporting && isOnline && uploadProblem === "offline",
     approximate: isReporting && isLocationGranted(permission) && !permission.isPrecise,
     whileInUse: isReporting && permission?.status === "whileInUse",
     otherDevice: status === "otherDevice",

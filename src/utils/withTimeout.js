@@ -1,10 +1,11 @@
+import { createCodedError } from "./errors.js";
+
 /** Settles like `promise`, or rejects with code "deadline-exceeded" after `timeoutMs`. */
 export function withTimeout(promise, timeoutMs) {
   let timer;
   const timeout = new Promise((resolve, reject) => {
     timer = setTimeout(() => {
-      const error = new Error(`Operation exceeded timeoutMs=${timeoutMs}`);
-      reject(Object.assign(error, { code: "deadline-exceeded" }));
+      reject(createCodedError("deadline-exceeded", `Operation exceeded timeoutMs=${timeoutMs}`));
     }, timeoutMs);
   });
   return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));

@@ -1,12 +1,12 @@
 import { File, Paths } from "expo-file-system";
 import { selectionAsync } from "expo-haptics";
-import { addEventListener, openURL } from "expo-linking";
+import { addEventListener, openSettings, openURL, sendIntent } from "expo-linking";
 import { shareAsync } from "expo-sharing";
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import { Alert, Platform, Share } from "react-native";
 import { confirmAction } from "../../src/device/dialogs.js";
 import { playSelection } from "../../src/device/haptics.js";
-import { subscribeToUrls } from "../../src/device/links.js";
+import { openLocationSettings, subscribeToUrls } from "../../src/device/links.js";
 import { openDirections, openSearch } from "../../src/device/mapsApp.js";
 import { shareJsonFile, shareText } from "../../src/device/shareSheet.js";
 import { composeMessage } from "../../src/device/sms.js";
@@ -154,4 +154,15 @@ test("an opened link is delivered as its URL", () => {
   addEventListener.mock.lastCall[1]({ url: "porchlight://i/K7QM4XPD" });
 
   expect(onUrl).toHaveBeenCalledWith("porchlight://i/K7QM4XPD");
+});
+
+test("openLocationSettings opens the location switch on Android, and the app's page on iOS", async () => {
+  await openLocationSettings();
+
+  expect({ intents: sendIntent.mock.calls, appPages: openSettings.mock.calls }).toEqual(
+    Platform.select({
+      ios: { intents: [], appPages: [[]] },
+      android: { intents: [["android.settings.LOCATION_SOURCE_SETTINGS"]], appPages: [] },
+    }),
+  );
 });

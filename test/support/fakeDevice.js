@@ -176,6 +176,7 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
       getInitialUrl: async () => state.initialUrl,
       subscribeToUrls: urls.addListener,
       openUrl: recordCalls("openUrl"),
+      openLocationSettings: recordCalls("openLocationSettings"),
       openSystemSettings: recordCalls("openSystemSettings"),
     },
     mapsApp: {

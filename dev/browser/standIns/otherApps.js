@@ -20,6 +20,7 @@ export const links = {
   getInitialUrl: async () => launchUrl,
   subscribeToUrls: (listener) => subscribeToPhoneEvent("url", listener),
   openUrl: async (url) => appendSystemLog({ type: "url", url }),
+  openLocationSettings: async () => appendSystemLog({ type: "settings" }),
   openSystemSettings: async () => appendSystemLog({ type: "settings" }),
 };
 

@@ -20,7 +20,8 @@ function ConnectionRow({ connection }) {
   const { memberId } = connection;
   const { name, status, fix, place, nowMs } = useMember(connection);
   const isExcluded = useTrackerStore(
-    ({ share }) => share !== null && !share.viewerIds.includes(memberId),
+    ({ share, pendingWithdrawals }) =>
+      share !== null && ![...share.viewerIds, ...pendingWithdrawals.viewerIds].includes(memberId),
   );
   const details = joinDetails(
     place && status !== "stale" && t("member.atPlace", { place: place.name }),

@@ -9,7 +9,7 @@ import MemberMarkers from "./MemberMarkers.js";
 import OwnMarker from "./OwnMarker.js";
 import { useMapCamera } from "./useMapCamera.js";
 
-export default function LiveMap({ onPress, onSelectMember, onSelectGroup, ...cameraOptions }) {
+export default function LiveMap({ onSelectMember, onSelectGroup, ...cameraOptions }) {
   const { t } = useTranslation();
   const { MapView } = useRuntime().device;
   const { isDark } = useTheme();
@@ -28,7 +28,6 @@ export default function LiveMap({ onPress, onSelectMember, onSelectGroup, ...cam
         isDark={isDark}
         bottomInset={cameraOptions.bottomInset}
         onReady={handleMapReady}
-        onPress={onPress}
         onScaleChange={setMetersPerPoint}
       >
         {places.map((place) => (

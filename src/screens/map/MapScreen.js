@@ -59,7 +59,6 @@ export default function MapScreen({ navigation, route }) {
         recenterCount={recenterCount}
         topInset={selectedId ? overlayTop : overlayTop + overlayHeight}
         bottomInset={bottomInset}
-        onPress={closeDetail}
         onSelectMember={selectMember}
         onSelectGroup={setGroupIds}
       />

@@ -7,6 +7,7 @@ import { useMember } from "../../hooks/useMembers.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { hasBatteryLevel } from "../../utils/battery.js";
+import { joinDetails } from "../../utils/joinDetails.js";
 import { getShortMemberName } from "../../utils/members.js";
 
 function MemberMarker({ connection, onSelect }) {
@@ -18,9 +19,9 @@ function MemberMarker({ connection, onSelect }) {
   if (!fix) return null;
 
   const isSos = status === "sos";
+  const age = formatAge(fix.recordedAtMs, nowMs);
   const detail =
-    { sos: t("sos.title"), stale: t("member.status.stale") }[status] ??
-    formatAge(fix.recordedAtMs, nowMs);
+    { sos: joinDetails(t("sos.title"), age), stale: t("member.status.stale") }[status] ?? age;
   const fillColor = { sos: colors.sosShadeFill, stale: colors.staleFill }[status];
   const label = formatList(
     [name, detail, hasBatteryLevel(fix) && formatBattery(fix)].filter(Boolean),

@@ -19,16 +19,20 @@ export default function SharingPill() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { status, isSharing, isDisabled, viewerCount, setIsSharing } = useSharing();
+  const { status, isSharing, isDisabled, viewerIds, setIsSharing } = useSharing();
   const isVisibleBySos = useTrackerStore(
     ({ sos }) => sos.status === "active" || sos.status === "cancelling",
+  );
+  const isRemovalPending = useTrackerStore(
+    (state) => state.pendingWithdrawals.viewerIds.length > 0,
   );
 
   function getDetail() {
     if (isVisibleBySos) return t("sharing.visibleBySos");
     if (!isSharing) return t(`sharing.detail.${status}`);
-    return viewerCount > 0
-      ? t("sharing.visibleTo", { count: viewerCount })
+    if (isRemovalPending) return t("sharing.changePending");
+    return viewerIds.length > 0
+      ? t("sharing.visibleTo", { count: viewerIds.length })
       : t("sharing.detail.paused");
   }
 

@@ -11,6 +11,7 @@ import StateMessage from "../../components/StateMessage.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useLoader } from "../../hooks/useLoader.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
+import { createCodedError } from "../../utils/errors.js";
 import { joinDetails } from "../../utils/joinDetails.js";
 import { showErrorToast } from "../../utils/toasts.js";
 import { CATEGORY_ICONS } from "./placeIcons.js";
@@ -18,9 +19,7 @@ import { CATEGORY_ICONS } from "./placeIcons.js";
 async function findNearbyPoints({ placesIndex, tracker }, category) {
   const position = tracker.store.getState().ownPosition ?? (await tracker.refreshOwnPosition());
   if (!position) {
-    throw Object.assign(new Error("refreshOwnPosition returned null"), {
-      code: "position-unavailable",
-    });
+    throw createCodedError("position-unavailable", "refreshOwnPosition returned null");
   }
   const origin = { lat: position.lat, lng: position.lng };
   return { origin, points: await placesIndex.findNearby({ ...origin, category }) };

@@ -10,7 +10,7 @@ import { useLocationPermission } from "../../hooks/useLocationPermission.js";
 import { useTrackerStore } from "../../hooks/useRuntime.js";
 import { POI_CATEGORIES } from "../../nearby/categories.js";
 import { spacing } from "../../theme/layout.js";
-import { isLocationGranted } from "../../utils/sharingNotices.js";
+import { isLocationGranted } from "../../utils/locationPermission.js";
 import NearbyResults from "./NearbyResults.js";
 import { CATEGORY_ICONS } from "./placeIcons.js";
 

@@ -35,12 +35,15 @@ export default function AccountDeletionScreen() {
   return (
     <Page
       footer={
-        <Button
-          label={t("deletion.submit")}
-          variant="destructive"
-          isBusy={isDeleting}
-          onPress={submitForm}
-        />
+        <>
+          <FormError form={form} />
+          <Button
+            label={t("deletion.submit")}
+            variant="destructive"
+            isBusy={isDeleting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <Heading title={t("deletion.heading")} message={t("deletion.message")} />
@@ -54,7 +57,6 @@ export default function AccountDeletionScreen() {
         autoComplete="off"
         autoCorrect={false}
       />
-      <FormError form={form} />
     </Page>
   );
 }

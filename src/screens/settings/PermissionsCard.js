@@ -5,7 +5,7 @@ import ListRow from "../../components/ListRow.js";
 import { useLocationPermission } from "../../hooks/useLocationPermission.js";
 import { useNotificationPermission } from "../../hooks/useNotificationPermission.js";
 import { useRuntime, useTrackerStore } from "../../hooks/useRuntime.js";
-import { isLocationGranted } from "../../utils/sharingNotices.js";
+import { isLocationGranted } from "../../utils/locationPermission.js";
 
 function getLocationState(permission) {
   if (!permission) return "undetermined";
@@ -22,6 +22,7 @@ export default function PermissionsCard() {
   const requestsByState = {
     undetermined: ensureLocationPermission,
     whileInUse: requestBackgroundPermission,
+    servicesOff: links.openLocationSettings,
   };
 
   return (

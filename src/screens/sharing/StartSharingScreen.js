@@ -12,10 +12,24 @@ import { useRequest } from "../../hooks/useRequest.js";
 import { useTrackerStore } from "../../hooks/useRuntime.js";
 import { useSharing, useSharingActivation } from "../../hooks/useSharing.js";
 import { useTabNavigation } from "../../hooks/useTabNavigation.js";
-import { useViewerRemovalDialog } from "../../hooks/useViewerSwitch.js";
+import { useViewerSwitch } from "../../hooks/useViewerSwitch.js";
 import { getMemberName } from "../../utils/members.js";
 import { getShareExpiryMs } from "../../utils/shareDurations.js";
 import DurationOptions from "./DurationOptions.js";
+
+function ViewerChoice({ connection }) {
+  const { t } = useTranslation();
+  const { isViewer, isRemovalPending, setIsViewer } = useViewerSwitch(connection);
+  return (
+    <SwitchRow
+      leading={<MemberAvatar connection={connection} />}
+      title={getMemberName(connection)}
+      subtitle={isRemovalPending && t("sharing.detail.pausing")}
+      value={isViewer}
+      onValueChange={setIsViewer}
+    />
+  );
+}
 
 /** Names everyone who will see the user, before sharing starts on this device. */
 export default function StartSharingScreen({ route }) {
@@ -23,36 +37,17 @@ export default function StartSharingScreen({ route }) {
   const openTab = useTabNavigation();
   const closeScreen = useCloseScreen();
   const activateSharing = useSharingActivation();
-  const confirmViewerRemoval = useViewerRemovalDialog();
   const connections = useAcceptedConnections();
-  const share = useTrackerStore((state) => state.share);
+  const { isSharing, viewerIds } = useSharing();
   // Taking over from another device keeps its expiry unless the user picks a duration.
-  const currentExpiresAtMs = useSharing().isSharing ? share.expiresAtMs : null;
+  const currentExpiresAtMs = useTrackerStore(({ share }) =>
+    isSharing ? share?.expiresAtMs : null,
+  );
   const [duration, setDuration] = useState(null);
-  const [changesByMemberId, setChangesByMemberId] = useState({});
-
-  const getAccess = (memberId) =>
-    changesByMemberId[memberId] ?? {
-      isViewer: share?.viewerIds.includes(memberId) ?? false,
-      isSosRecipient: !share?.sosExcludedUserIds.includes(memberId),
-    };
-  const memberIds = connections.map((connection) => connection.memberId);
-  const viewerIds = memberIds.filter((memberId) => getAccess(memberId).isViewer);
-
-  async function setIsViewer(connection, isViewer) {
-    const options = isViewer ? { shouldKeepSos: true } : await confirmViewerRemoval(connection);
-    if (!options) return;
-    const access = { isViewer, isSosRecipient: options.shouldKeepSos };
-    setChangesByMemberId((changes) => ({ ...changes, [connection.memberId]: access }));
-  }
 
   const [startSharing, isStarting] = useRequest(async () => {
-    const isActive = await activateSharing({
-      viewerIds,
-      sosExcludedUserIds: memberIds.filter((memberId) => !getAccess(memberId).isSosRecipient),
-      expiresAtMs: duration ? getShareExpiryMs(duration, Date.now()) : currentExpiresAtMs,
-    });
-    if (!isActive) return;
+    const expiresAtMs = duration ? getShareExpiryMs(duration, Date.now()) : currentExpiresAtMs;
+    if (!(await activateSharing({ viewerIds, expiresAtMs }))) return;
     if (route.params?.shouldOpenMap) openTab("Map");
     else closeScreen();
   });
@@ -75,13 +70,7 @@ export default function StartSharingScreen({ route }) {
       <SliceGate sliceNames={["connections"]}>
         <Card label={t("startSharing.viewers")} note={t("startSharing.note")}>
           {connections.map((connection) => (
-            <SwitchRow
-              key={connection.id}
-              leading={<MemberAvatar connection={connection} />}
-              title={getMemberName(connection)}
-              value={viewerIds.includes(connection.memberId)}
-              onValueChange={(isViewer) => setIsViewer(connection, isViewer)}
-            />
+            <ViewerChoice key={connection.id} connection={connection} />
           ))}
         </Card>
         <DurationOptions

@@ -5,7 +5,7 @@ import Notice from "../../components/Notice.js";
 import SharingNotice from "../../components/SharingNotice.js";
 import { useLocationPermission } from "../../hooks/useLocationPermission.js";
 import { useTrackerStore } from "../../hooks/useRuntime.js";
-import { isLocationGranted } from "../../utils/sharingNotices.js";
+import { isLocationGranted } from "../../utils/locationPermission.js";
 
 /** Warns that an SOS from this device carries no location. */
 export default function SosLocationNotice() {

@@ -67,13 +67,12 @@ export default function SosProgress() {
           )}
         </Card>
       )}
-      {status !== "cancelling" && (
-        <Button
-          label={t("dialogs.cancelSos.confirm")}
-          variant="destructive"
-          onPress={confirmCancellation}
-        />
-      )}
+
+      <Button
+        label={t("dialogs.cancelSos.confirm")}
+        variant="destructive"
+        onPress={confirmCancellation}
+      />
     </>
   );
 }

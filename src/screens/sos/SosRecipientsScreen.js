@@ -16,12 +16,19 @@ function RecipientRow({ connection, isRecipient }) {
   const isRemovalPending = useTrackerStore((state) =>
     state.pendingWithdrawals.sosRecipientIds.includes(memberId),
   );
+  const isOutsideActiveSos = useTrackerStore(
+    ({ sos }) => sos.status === "active" && !sos.recipientIds.includes(memberId),
+  );
   const [addRecipient, isAdding] = useRequest(() => tracker.addSosRecipient(memberId));
   return (
     <SwitchRow
       leading={<MemberAvatar connection={connection} />}
       title={name}
-      subtitle={isRemovalPending && t("sharing.detail.pausing")}
+      subtitle={
+        isRemovalPending
+          ? t("sharing.detail.pausing")
+          : isRecipient && isOutsideActiveSos && t("sos.recipients.fromNextSos")
+      }
       switchLabel={t("sos.recipients.switchLabel", { name })}
       value={isRecipient || isAdding}
       onValueChange={(shouldReceive) =>

@@ -9,7 +9,7 @@ import SosTrigger from "./SosTrigger.js";
 
 export default function SosScreen() {
   const { t } = useTranslation();
-  const isIdle = useTrackerStore((state) => state.sos.status === "idle");
+  const { status, hasFailedAttempt } = useTrackerStore((state) => state.sos);
   // Scrolling would cancel the hold of an unsteady finger.
   const [isHolding, setIsHolding] = useState(false);
   return (
@@ -17,7 +17,11 @@ export default function SosScreen() {
       isScrollEnabled={!isHolding}
       footer={<Notice title={t("sos.disclaimer.title")} message={t("sos.disclaimer.message")} />}
     >
-      {isIdle ? (
+      {status === "cancelling" && (
+        <Notice title={t("sos.cancelling.title")} message={t("sos.cancelling.message")} />
+      )}
+      {status === "idle" && hasFailedAttempt && <Notice tone="danger" title={t("sos.notSent")} />}
+      {status === "idle" || status === "cancelling" ? (
         <SliceGate sliceNames={["connections"]}>
           <SosTrigger onHoldChange={setIsHolding} />
         </SliceGate>

@@ -1,5 +1,6 @@
 import { advanceTime, resetEnvironment, startPhone, startSharingPhone } from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
+import { activateShare } from "../../../src/services/shareService.js";
 import { createPosition, START_MS } from "./testPositions.js";
 
 let server;
@@ -174,4 +175,18 @@ describe("expiry", () => {
 
     expect(phone.getStore().sharingStatus).toBe("active");
   });
+});
+
+test("an activation whose response is lost is paused again", async () => {
+  const phone = await startPhone();
+  const applyActivation = activateShare.getMockImplementation();
+  activateShare.mockImplementation(async (...args) => {
+    await applyActivation(...args);
+    throw new Error("Response timeout");
+  });
+
+  await expect(phone.tracker.activateSharing({ viewerIds: ["mom"] })).rejects.toThrow();
+  await advanceTime();
+
+  expect(server.share.state).toBe("paused");
 });

@@ -8,7 +8,7 @@ import * as authStateService from "../../../src/services/authStateService.js";
 import * as fixService from "../../../src/services/fixService.js";
 import * as shareService from "../../../src/services/shareService.js";
 import * as sosService from "../../../src/services/sosService.js";
-import { createCodedError } from "../../../src/tracking/errors.js";
+import { createCodedError } from "../../../src/utils/errors.js";
 import { isFutureTime } from "../../../src/tracking/positions.js";
 
 jest.mock("../../../src/services/authStateService.js");

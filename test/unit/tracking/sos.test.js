@@ -7,7 +7,7 @@ import {
 } from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { pauseShare } from "../../../src/services/shareService.js";
-import { startSos } from "../../../src/services/sosService.js";
+import { fetchSosSession, startSos } from "../../../src/services/sosService.js";
 import { createPosition, START_MS } from "./testPositions.js";
 
 let server;
@@ -32,6 +32,24 @@ describe("sending", () => {
       acknowledgedByIds: [],
       hasFailedAttempt: false,
     });
+  });
+
+  test("an accepted SOS shows as sent although the following read fails", async () => {
+    const phone = await startPhone();
+    fetchSosSession.mockReturnValue(new Promise(() => {}));
+
+    await sendSos(phone);
+
+    expect(phone.getStore().sos.status).toBe("active");
+  });
+
+  test("a recipient who is excluded during the SOS is no longer listed", async () => {
+    const phone = await sendSos(await startPhone());
+
+    await phone.tracker.removeSosRecipient("dad");
+    await advanceTime();
+
+    expect(phone.getStore().sos.recipientIds).toEqual(["mom"]);
   });
 
   test("does not wait for a position", async () => {

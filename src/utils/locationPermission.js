@@ -1,0 +1,3 @@
+export function isLocationGranted(permission) {
+  return permission?.status === "whileInUse" || permission?.status === "always";
+}
