@@ -19,6 +19,9 @@ setUpBackend();
 
 const USER_COUNT = 4;
 
+// For reads on an open stream, the emulator keeps request.time at the time the stream opened.
+const PAST_DATE = new Date("2020-01-01");
+
 async function createModelUser() {
   return {
     ...(await createUser()),
@@ -83,7 +86,7 @@ const ACTIONS = {
     user.isSharing = false;
   },
   async expireShare(user) {
-    await updateShare(user, { expiresAt: new Date() });
+    await updateShare(user, { expiresAt: PAST_DATE });
     user.isSharing = false;
   },
   async excludeViewer(user, other, shouldKeepSos) {
@@ -108,7 +111,7 @@ const ACTIONS = {
   },
   async endSos(user, other, isExpiry) {
     if (isExpiry && user.sosRecipients.size > 0)
-      await updateDocument(`sosSessions/${user.uid}`, { endsAt: new Date() });
+      await updateDocument(`sosSessions/${user.uid}`, { endsAt: PAST_DATE });
     else await user.call("cancelSos");
     user.sosRecipients.clear();
   },

@@ -83,13 +83,13 @@ const SHARE_PAIRS = [
   [
     "ends at expiresAt",
     { share: { expiresAt: getDateInMinutes(60) } },
-    { share: { expiresAt: new Date() } },
+    { share: { expiresAt: getDateInMinutes(-0.1) } },
   ],
 ];
 
 const SOS_PAIRS = [
   ["ends when cancelled", {}, { sos: { active: false } }],
-  ["ends at endsAt while still marked active", {}, { sos: { endsAt: new Date() } }],
+  ["ends at endsAt while still marked active", {}, { sos: { endsAt: getDateInMinutes(-0.1) } }],
 ];
 
 const CONNECTION_PAIRS = [
