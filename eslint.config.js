@@ -62,6 +62,8 @@ export default defineConfig([
     files: ["*.config.js", "{bench,dev,functions,scripts,test}/**"],
     languageOptions: { globals: globals.node },
   },
+  // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
+  { files: ["scripts/screenshots/**", "test/browser/**"], rules: { "no-empty-pattern": "off" } },
   { files: ["test/**"], languageOptions: { globals: globals.jest } },
   {
     files: ["src/**"],

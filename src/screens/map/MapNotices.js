@@ -4,6 +4,7 @@ import ReceivedSosCard from "../../components/ReceivedSosCard.js";
 import SharePrompt from "../../components/SharePrompt.js";
 import SharingNotice from "../../components/SharingNotice.js";
 import { useSosSenders } from "../../hooks/useMembers.js";
+import { useTrackerStore } from "../../hooks/useRuntime.js";
 import { useRecords, useSession } from "../../hooks/useSession.js";
 import { useSharingNoticeIds } from "../../hooks/useSharingNoticeIds.js";
 import { addIdToSlice } from "../../state/sessionStore.js";
@@ -23,7 +24,10 @@ export default function MapNotices() {
   const { store } = useSession();
   const sosSenders = useSosSenders();
   const dismissedIds = useRecords("dismissedNoticeIds");
-  const noticeId = useSharingNoticeIds().find((id) => !dismissedIds.includes(id));
+  // An SOS card is tall, so optional notices wait until it is gone and the map stays visible.
+  const hasSosCard = useTrackerStore(({ sos }) => sos.status !== "idle") || sosSenders.length > 0;
+  const hiddenIds = hasSosCard ? DISMISSIBLE_NOTICE_IDS : dismissedIds;
+  const noticeId = useSharingNoticeIds().find((id) => !hiddenIds.includes(id));
   const dismissNotice = () => addIdToSlice(store, "dismissedNoticeIds", noticeId);
 
   return (
@@ -40,7 +44,7 @@ export default function MapNotices() {
           style={floatingShadow}
         />
       )}
-      <SharePrompt style={floatingShadow} />
+      {!hasSosCard && <SharePrompt style={floatingShadow} />}
     </ScrollView>
   );
 }
