@@ -94,17 +94,24 @@ describe("pausing", () => {
   });
 });
 
+test("the status shows no viewer count while a viewer's removal is unsent", async () => {
+  const app = await launchSharingApp();
+  await runAction(() => app.setOnline(false));
+  await runAction(() => app.runtime.tracker.removeViewer("mom"));
+  expect(getStatus()).toHaveTextContent(/Change not sent yet/);
+});
+
 describe("notice", () => {
   test.each([
-    [{ status: "denied" }, "Sharing is off – permission needed"],
-    [{ areServicesEnabled: false }, "Location is turned off on this phone"],
-    [{ isPrecise: false }, "Your location is approximate"],
-  ])("for the permission %j leads to the system settings", async (permission, expectedTitle) => {
+    [{ status: "denied" }, "Sharing is off – permission needed", "openSystemSettings"],
+    [{ areServicesEnabled: false }, "Location is turned off on this phone", "openLocationSettings"],
+    [{ isPrecise: false }, "Your location is approximate", "openSystemSettings"],
+  ])("for %j leads to the system settings", async (permission, expectedTitle, expectedMethod) => {
     const app = await launchSharingApp();
     await resumeAppAfter(app, () => app.setLocationPermission(permission));
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
     await pressButton("Open Settings");
-    expect(app.getCalls("openSystemSettings")).toHaveLength(1);
+    expect(app.getCalls(expectedMethod)).toHaveLength(1);
   });
 
   test("for a restored permission says that sharing stays off", async () => {
@@ -136,6 +143,14 @@ describe("notice", () => {
     expect(screen.queryByText("Your location is approximate")).not.toBeOnTheScreen();
     await openVisibility();
     expect(screen.getByText("Your location is approximate")).toBeOnTheScreen();
+  });
+
+  test("for an unreachable server suggests another network", async () => {
+    const app = await launchSharingApp();
+    app.backend.trackingServer.isReachable = false;
+    await advanceTime(MINUTE_MS);
+    await runAction(() => app.emitPosition({ lat: 41, lng: -75 }));
+    expect(screen.getByText(/Try another Wi-Fi network/)).toBeOnTheScreen();
   });
 
   test("for a wrong clock names the remedy", async () => {

@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { MINUTE_MS, SECOND_MS } from "../../functions/domain/time.js";
-import { MOM_WITH_SOS, buildError, buildFix } from "../unit/state/records.js";
+import { startSos } from "../../src/services/sosService.js";
+import { MOM_WITH_SOS, NOW_MS, buildError, buildFix, buildRefusal } from "../unit/state/records.js";
 import {
   advanceTime,
   emitEvent,
   getButton,
+  openVisibility,
   pressButton,
   runAction,
   setSwitch,
@@ -138,9 +140,44 @@ describe("own SOS", () => {
     await holdButton();
     await runAction(() => app.setOnline(false));
     await pressButton("Cancel SOS");
-    expect(getHeading("Cancelling your SOS…")).toBeOnTheScreen();
+    expect(screen.getByText("Cancelling your SOS…")).toBeOnTheScreen();
     await runAction(() => app.setOnline(true));
-    expect(getButton("Send SOS")).toBeOnTheScreen();
+    expect(screen.queryByText(/Cancelling|wasn’t sent/)).not.toBeOnTheScreen();
+    expect(isSosActive(app)).toBe(false);
+  });
+
+  test("can be sent again while its cancellation is unsent", async () => {
+    const app = await openSos();
+    await holdButton();
+    await runAction(() => app.setOnline(false));
+    await pressButton("Cancel SOS");
+    await holdButton();
+    await runAction(() => app.setOnline(true));
+    expect(getHeading("SOS sent")).toBeOnTheScreen();
+    expect(isSosActive(app)).toBe(true);
+  });
+
+  test("is shown as not sent if the server finds no recipient", async () => {
+    await openSos();
+    startSos.mockRejectedValue(buildRefusal("not-connected"));
+    await holdButton();
+    expect(screen.getByText("Your SOS wasn’t sent")).toBeOnTheScreen();
+  });
+
+  test("does not claim a live location without a position", async () => {
+    await openSos({ position: null });
+    await holdButton();
+    expect(screen.getByText("Your location isn’t updating · 60 min left")).toBeOnTheScreen();
+  });
+
+  test("says that a recipient added during it gets only the next SOS", async () => {
+    const { backend, runtime } = await launchApp();
+    await runAction(() => backend.trackingServer.updateShare({ sosExcludedUserIds: ["mom"] }));
+    await runAction(runtime.tracker.startSos);
+    await openVisibility();
+    await pressButton("Who gets my SOS");
+    await setSwitch("Ana Reyes gets my SOS", true);
+    expect(screen.getByText("From your next SOS")).toBeOnTheScreen();
   });
 
   test("ends at its end time without a snapshot", async () => {
@@ -164,6 +201,13 @@ describe("received SOS", () => {
   test("shows a banner if there is no fix", async () => {
     await launchApp({ records: { ...records, fixes: { mom: null } } });
     expect(screen.getByRole("alert")).toHaveTextContent(/No location yet/);
+  });
+
+  test("shows the age of a stale fix, not that of the SOS", async () => {
+    const staleFix = buildFix({ recordedAtMs: NOW_MS - 180 * MINUTE_MS });
+    await launchApp({ records: { ...records, fixes: { mom: staleFix } } });
+    expect(screen.getByRole("alert")).toHaveTextContent(/Last seen 3 hr ago/);
+    expect(screen.getByTestId("pin-mom")).toHaveTextContent(/3 hr ago/);
   });
 
   test("can be acknowledged", async () => {

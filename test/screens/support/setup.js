@@ -5,6 +5,13 @@ import "../../unit/state/fakeBackend.js";
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
+  // The library's mock omits the handle.
+  default: ({ handleComponent: Handle, children }) => (
+    <>
+      <Handle />
+      {children}
+    </>
+  ),
 }));
 // Reanimated's own mock lacks `useReducedMotion`, and compiles the whole library.
 jest.mock("react-native-reanimated", () => ({

@@ -115,3 +115,28 @@ describe("stored data of a user", () => {
     expect(app.getAppState().session).toBeNull();
   });
 });
+
+describe("background launch", () => {
+  async function restartInBackground(user) {
+    const { storage, stopLifecycle } = await startOnline();
+    stopLifecycle();
+    await advanceTime();
+    const app = await startAppState({ storage, isForeground: false, records: { user } });
+    app.setForeground(true);
+    await advanceTime();
+    return app;
+  }
+
+  test("restarts the app, and keeps the stored data, if Auth finds no user", async () => {
+    const app = await restartInBackground(null);
+    expect(app.getCalls("restartApp")).toHaveLength(1);
+    expect(await getUserKeys(app)).not.toEqual([]);
+  });
+
+  test("erases the stored data on a later sign-out", async () => {
+    const app = await restartInBackground(USER);
+    app.backend.setRecords({ user: null });
+    await advanceTime();
+    expect(await getUserKeys(app)).toEqual([]);
+  });
+});
