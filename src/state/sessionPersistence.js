@@ -1,29 +1,37 @@
 import { logError } from "../utils/logError.js";
+import {
+  allowNull,
+  isBoolean,
+  isIdList,
+  isString,
+  matchArray,
+  matchShape,
+} from "../utils/shapes.js";
 
-const isString = (value) => typeof value === "string";
-const hasFields =
-  (...fields) =>
-  (record) =>
-    fields.every((field) => record?.[field] !== undefined);
-const isArrayOf = (isValidItem) => (value) => Array.isArray(value) && value.every(isValidItem);
-const isFix = hasFields("lat", "lng", "recordedAtMs");
+const isNumber = Number.isFinite;
+const matchRecords = (shape) => matchArray(matchShape(shape));
+const areFixes = matchRecords({ lat: isNumber, lng: isNumber, recordedAtMs: isNumber });
 
 // Names the slices that outlast a restart. A stored value that fails its check is ignored.
 const SLICE_VALIDATORS = {
-  profile: hasFields("displayName", "language", "pushTokens"),
-  connections: isArrayOf(hasFields("memberId", "memberDisplayName", "status")),
-  invites: isArrayOf(hasFields("code", "channel", "expiresAtMs")),
-  places: isArrayOf(hasFields("name", "lat", "lng", "radiusM")),
-  placeAlerts: isArrayOf(hasFields("placeId", "memberId")),
-  placeAlertsAboutUser: isArrayOf(hasFields("ownerId", "placeName")),
-  fixes: (fixes) =>
-    fixes !== null && typeof fixes === "object" && Object.values(fixes).every(isFix),
-  newestEvents: isArrayOf(hasFields("type", "memberId", "occurredAtMs")),
+  profile: matchShape({ displayName: isString, language: isString, pushTokens: isIdList }),
+  connections: matchRecords({
+    memberId: isString,
+    memberDisplayName: isString,
+    nickname: allowNull(isString),
+    status: isString,
+  }),
+  invites: matchRecords({ code: isString, channel: isString, expiresAtMs: isNumber }),
+  places: matchRecords({ name: isString, lat: isNumber, lng: isNumber, radiusM: isNumber }),
+  placeAlerts: matchRecords({ placeId: isString, memberId: isString }),
+  placeAlertsAboutUser: matchRecords({ ownerId: isString, placeName: isString }),
+  newestEvents: matchRecords({ type: isString, memberId: isString, occurredAtMs: isNumber }),
+  fixes: (fixes) => fixes !== null && typeof fixes === "object" && areFixes(Object.values(fixes)),
   unreadCount: Number.isInteger,
   pushToken: isString,
-  hasSeenPrimer: (value) => value === true,
-  dismissedNoticeIds: isArrayOf(isString),
-  answeredPromptIds: isArrayOf(isString),
+  hasSeenPrimer: isBoolean,
+  dismissedNoticeIds: isIdList,
+  answeredPromptIds: isIdList,
   unconfirmedInviteCode: isString,
 };
 

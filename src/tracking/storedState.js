@@ -1,13 +1,12 @@
+import {
+  allowNull,
+  isBoolean,
+  isIdList,
+  isString,
+  matchArray,
+  matchShape,
+} from "../utils/shapes.js";
 import { isValidPosition } from "./positions.js";
-
-const isString = (value) => typeof value === "string";
-const isBoolean = (value) => typeof value === "boolean";
-const isIdList = (value) => Array.isArray(value) && value.every(isString);
-const allowNull = (isValid) => (value) => value === null || isValid(value);
-
-function matchShape(shape) {
-  return (value) => Object.entries(shape).every(([field, isValid]) => isValid(value?.[field]));
-}
 
 function pickFields(value, shape) {
   return Object.fromEntries(Object.keys(shape).map((field) => [field, value[field] ?? null]));
@@ -53,7 +52,7 @@ const RECORD_SHAPES = {
     consentedSosId: allowNull(isString),
     consentedAtMs: Number.isFinite,
     sosRequest: allowNull(matchShape({ sosId: isString, position: allowNull(isValidPosition) })),
-    withdrawals: (value) => Array.isArray(value) && value.every(isWithdrawal),
+    withdrawals: matchArray(isWithdrawal),
   },
   trackerUploads: {
     queuedPosition: allowNull(isValidPosition),
