@@ -2,6 +2,7 @@ import {
   collection,
   deleteDoc,
   doc,
+  documentId,
   getDocFromServer,
   getDocsFromServer,
   query,
@@ -97,9 +98,11 @@ describe("the owner", () => {
   });
 
   test.each(["users", "shares", "sosSessions"])("cannot list %s", async (collectionName) => {
-    expect(await isAllowed(getDocsFromServer(collection(getClient("alice"), collectionName)))).toBe(
-      false,
+    const ownDocuments = query(
+      collection(getClient("alice"), collectionName),
+      where(documentId(), "==", "alice"),
     );
+    expect(await isAllowed(getDocsFromServer(ownDocuments))).toBe(false);
   });
 
   test.each(Object.keys(DOCUMENTS))("cannot create %s", async (path) => {

@@ -2,6 +2,7 @@ import {
   collection,
   deleteDoc,
   doc,
+  documentId,
   getDocFromServer,
   getDocsFromServer,
   query,
@@ -114,7 +115,7 @@ describe("reading a fix under a Share", () => {
     await readFix({});
     const fixes = query(
       collection(getClient("alice"), "locationFixes"),
-      where("userId", "==", "bob"),
+      where(documentId(), "==", "bob"),
     );
     expect(await isAllowed(getDocsFromServer(fixes))).toBe(false);
   });
@@ -188,9 +189,9 @@ describe("the fields of a first fix", () => {
   );
 });
 
-describe("deleting a fix while paused", () => {
+describe.each(["active", "paused"])("deleting a fix while %s", (state) => {
   async function deleteFix(uid) {
-    await seedScenario({ share: { state: "paused" } });
+    await seedScenario({ share: { state } });
     await deleteDoc(doc(getClient(uid), FIX_PATH));
   }
 
