@@ -8,6 +8,7 @@ import { setLoadError, setSlice } from "./sessionStore.js";
 /** Keeps the `profile` slice current, creating the User if missing. Returns the stop function. */
 export function watchProfile(runtime, user, store) {
   const { appStore, firebase, i18n } = runtime;
+  let isFirstSnapshot = true;
 
   // The profile of a deleted account is missing too; createProfile then refuses the caller.
   async function createMissingProfile() {
@@ -29,8 +30,11 @@ export function watchProfile(runtime, user, store) {
     setSlice(store, "profile", profile);
     applyLanguage(runtime, profile.language).catch(logError);
     // A password change on another device removes this device's push token from the profile.
-    // Checking now signs this device out without waiting for its ID token to expire.
-    verifySignIn(firebase).catch(logError);
+    // Checking now signs this device out without waiting for its ID token to expire. Other
+    // changes skip the check, because it makes Firestore resubscribe every listener.
+    const hasOwnPushToken = profile.pushTokens.includes(store.getState().pushToken);
+    if (isFirstSnapshot || !hasOwnPushToken) verifySignIn(firebase).catch(logError);
+    isFirstSnapshot = false;
   }
 
   return subscribeToProfile(firebase, user.uid, handleProfile, (error) => {
