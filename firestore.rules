@@ -103,6 +103,15 @@ service cloud.firestore {
           && request.resource.data.deviceId == sos.deviceId;
       }
 
+      // A reporting device left at home must not replace the position of the device that sent an SOS.
+      function replacesSosFix() {
+        return resource != null
+          && resource.data.deviceId != request.resource.data.deviceId
+          && exists(/databases/$(database)/documents/sosSessions/$(uid))
+          && isSosActive(getData('sosSessions', uid))
+          && resource.data.deviceId == getData('sosSessions', uid).deviceId;
+      }
+
       function isValidFix(fix) {
         return fix.keys().hasOnly(['userId', 'deviceId', 'lat', 'lng', 'accuracyM', 'batteryPct', 'charging', 'recordedAt', 'sos'])
           && fix.userId == uid
@@ -122,7 +131,8 @@ service cloud.firestore {
       allow create, update: if isUser(uid)
         && isValidFix(request.resource.data)
         && (resource == null || request.resource.data.recordedAt >= resource.data.recordedAt)
-        && (isReportingDevice(getData('shares', uid)) || isSosDevice(getData('sosSessions', uid)));
+        && ((isReportingDevice(getData('shares', uid)) && !replacesSosFix())
+          || isSosDevice(getData('sosSessions', uid)));
       allow delete: if isUser(uid);
     }
 

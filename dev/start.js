@@ -42,16 +42,16 @@ function startServer(options) {
 }
 
 async function checkStartupConditions(lanHost) {
-  const problems = [
+  const errorMessages = [
     ...findMissingPrerequisites(ENVIRONMENT),
     ...(await findUnavailablePorts(PORTS, LOOPBACK_HOST)),
   ];
   if (lanHost && !getLanAddresses().includes(lanHost)) {
-    problems.push(
+    errorMessages.push(
       `--lan must be one of this computer's addresses: ${getLanAddresses().join(", ")}`,
     );
   }
-  if (problems.length > 0) throw new Error(problems.join("\n"));
+  if (errorMessages.length > 0) throw new Error(errorMessages.join("\n"));
 }
 
 function startEmulators() {

@@ -2,7 +2,7 @@
 import path from "node:path";
 import sharp from "sharp";
 import { MAP_COLORS, selectFeatures, STREET_LAYERS } from "../dev/browser/map/streetLayers.js";
-import { METERS_PER_DEGREE } from "../functions/domain/geometry.js";
+import { getMetersPerLongitudeDegree, METERS_PER_DEGREE } from "../functions/domain/geometry.js";
 import { readTileFeatures } from "./readTileFeatures.js";
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, "../assets");
@@ -35,8 +35,7 @@ function renderIcon(content, { sizePx, viewWidth }) {
 }
 
 function projectToMeters([lng, lat]) {
-  const longitudeScale = Math.cos((WELCOME_CENTER.lat * Math.PI) / 180);
-  const eastM = (lng - WELCOME_CENTER.lng) * METERS_PER_DEGREE * longitudeScale;
+  const eastM = (lng - WELCOME_CENTER.lng) * getMetersPerLongitudeDegree(WELCOME_CENTER.lat);
   const southM = (WELCOME_CENTER.lat - lat) * METERS_PER_DEGREE;
   return `${eastM.toFixed(1)},${southM.toFixed(1)}`;
 }

@@ -1,3 +1,4 @@
+import { flushSync } from "react-dom";
 import { createJSONStorage, persist, subscribeWithSelector } from "zustand/middleware";
 import { createStore } from "zustand/vanilla";
 import { DEMO_PLACES } from "../demo/geography.js";
@@ -47,7 +48,8 @@ export function subscribeToPhoneField(field, listener) {
 /** Applies `changes` as the system settings would: the app leaves the foreground and returns. */
 export function changeSystemSettings(changes) {
   const { isForeground } = phoneStore.getState();
-  phoneStore.setState({ isForeground: false });
+  // Without flushSync, React would batch both changes and never see the app in the background.
+  flushSync(() => phoneStore.setState({ isForeground: false }));
   phoneStore.setState({ ...changes, isForeground });
 }
 

@@ -8,11 +8,13 @@ import { acceptInvite, createInvite, previewInvite } from "../../src/services/in
 import { createPlaceId, savePlace, setPlaceAlert } from "../../src/services/placeService.js";
 import { callFunction } from "../../src/services/requests.js";
 import { activateShare, pauseShare } from "../../src/services/shareService.js";
+import { AVATAR_COLORS, getAvatarColor } from "../../src/theme/colors.js";
 import { createEmulatorClients } from "../emulatorClients.js";
 import { COLE_VALLEY, DEMO_PLACES, PARK_ROUTE, SCHOOL_ROUTE } from "./geography.js";
 import { getDemoLogins } from "./logins.js";
 
 const DEVICE_ID = "demo-phone";
+const AVATAR_INDEX_BY_NAME = { maya: 0, leo: 1, grandma: 2, dad: 3, sam: 4, ana: 5, noor: 4 };
 const BATTERY_PCT_BY_NAME = { maya: 82, leo: 9, grandma: 55 };
 
 /** Uploads a fix as `member`'s phone would, so the rules and triggers apply. */
@@ -28,9 +30,18 @@ export function uploadDemoFix(member, { lat, lng }, ageMs = 0) {
   });
 }
 
-async function createMember(name, login) {
-  const firebase = createEmulatorClients({ appName: login.email });
+// The avatar color derives from the random uid, so this repeats until the uid gives `avatarColor`.
+async function createUserWithAvatarColor(firebase, login, avatarColor) {
   const { user } = await createAuthUser(firebase, login);
+  if (getAvatarColor(user.uid) === avatarColor) return user;
+  await user.delete();
+  return createUserWithAvatarColor(firebase, login, avatarColor);
+}
+
+async function createMember(name, login) {
+  const avatarColor = AVATAR_COLORS[AVATAR_INDEX_BY_NAME[name]];
+  const firebase = createEmulatorClients({ appName: login.email });
+  const user = await createUserWithAvatarColor(firebase, login, avatarColor);
   const call = (functionName, input) => callFunction(firebase, functionName, input);
   await call("createProfile", { displayName: login.displayName, language: "en" });
   return { ...login, name, uid: user.uid, firebase, call };

@@ -7,7 +7,7 @@ const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
 
 /**
  * Starts a server. `ready` resolves once its output contains `readyText`; only output after that is
- * printed. `exited` resolves, when the process has ended, with the output that was held back.
+ * printed. `exited` resolves, when the process has ended, with the output that was buffered.
  */
 export function startServerProcess({ command, args, env, readyText }) {
   // In its own process group the server gets no SIGINT from the terminal, only the one from stop().

@@ -7,12 +7,13 @@ const PREREQUISITES = [
   {
     command: "java",
     versionFlag: "-version",
-    problem: "Java was not found on PATH. The Firestore emulator needs it: install a JDK.",
+    errorMessage: "Java was not found on PATH. The Firestore emulator needs it: install a JDK.",
   },
   {
     command: "firebase",
     versionFlag: "--version",
-    problem: 'The Firebase CLI was not found on PATH. Run "npm install --global firebase-tools".',
+    errorMessage:
+      'The Firebase CLI was not found on PATH. Run "npm install --global firebase-tools@14".',
   },
 ];
 
@@ -20,12 +21,12 @@ const PREREQUISITES = [
 export function findMissingPrerequisites(env) {
   return PREREQUISITES.filter(
     ({ command, versionFlag }) => spawnSync(command, [versionFlag], { env }).status !== 0,
-  ).map(({ problem }) => problem);
+  ).map(({ errorMessage }) => errorMessage);
 }
 
 /** Returns one message for each of `portsByName` on which `host` cannot listen. */
 export async function findUnavailablePorts(portsByName, host) {
-  const problems = [];
+  const errorMessages = [];
   for (const [name, port] of Object.entries(portsByName)) {
     const server = createServer();
     try {
@@ -33,10 +34,10 @@ export async function findUnavailablePorts(portsByName, host) {
       await once(server.close(), "close");
     } catch (error) {
       if (error.code !== "EADDRINUSE") throw error;
-      problems.push(`Port ${port} (${name}) is in use. Stop the program that listens on it.`);
+      errorMessages.push(`Port ${port} (${name}) is in use. Stop the program that listens on it.`);
     }
   }
-  return problems;
+  return errorMessages;
 }
 
 export function getLanAddresses() {

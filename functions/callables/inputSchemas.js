@@ -15,16 +15,16 @@ import { countCharacters, getNameError, normalizeText } from "../domain/text.js"
 
 const MAX_RAW_TEXT_LENGTH = 2000;
 
-const rawText = z.string().max(MAX_RAW_TEXT_LENGTH);
-const text = rawText.transform(normalizeText);
-const code = rawText.transform((input) => parseInviteCode(input).code).pipe(z.string());
+const rawTextSchema = z.string().max(MAX_RAW_TEXT_LENGTH);
+const textSchema = rawTextSchema.transform(normalizeText);
+const codeSchema = rawTextSchema.transform((input) => parseInviteCode(input).code).pipe(z.string());
 // No underscore: it separates the two parts of a Connection's or a PlaceAlert's id.
-const documentId = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
-const clientId = z.string().regex(/^[A-Za-z0-9_-]{1,64}$/);
-const latitude = z.number().min(-90).max(90);
+const documentIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,128}$/);
+const clientIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,64}$/);
+const latitudeSchema = z.number().min(-90).max(90);
 
 function createNameSchema(maxLength) {
-  return text.refine((name) => getNameError(name, maxLength) === null);
+  return textSchema.refine((name) => getNameError(name, maxLength) === null);
 }
 
 export const emptyInput = z.strictObject({});
@@ -39,33 +39,36 @@ export const newInviteInput = z.discriminatedUnion("channel", [
   z.strictObject({ channel: z.literal("phone"), phoneE164: z.e164() }),
 ]);
 
-export const codeInput = z.strictObject({ code });
+export const codeInput = z.strictObject({ code: codeSchema });
 
-export const acceptanceInput = z.strictObject({ code, shouldShareLocation: z.boolean() });
+export const acceptanceInput = z.strictObject({
+  code: codeSchema,
+  shouldShareLocation: z.boolean(),
+});
 
-export const memberInput = z.strictObject({ memberId: documentId });
+export const memberInput = z.strictObject({ memberId: documentIdSchema });
 
-export const placeIdInput = z.strictObject({ placeId: documentId });
+export const placeIdInput = z.strictObject({ placeId: documentIdSchema });
 
 export const placeInput = z.strictObject({
-  placeId: documentId,
+  placeId: documentIdSchema,
   name: createNameSchema(MAX_PLACE_NAME_LENGTH),
-  lat: latitude,
+  lat: latitudeSchema,
   lng: z.number().transform(normalizeLongitude).pipe(z.number().min(-180).max(180)),
   radiusM: z.int().min(MIN_PLACE_RADIUS_M).max(MAX_PLACE_RADIUS_M),
-  address: text.refine((address) => countCharacters(address) <= MAX_ADDRESS_LENGTH).nullish(),
+  address: textSchema.refine((address) => countCharacters(address) <= MAX_ADDRESS_LENGTH).nullish(),
 });
 
 export const placeAlertInput = z.strictObject({
-  placeId: documentId,
-  memberId: documentId,
+  placeId: documentIdSchema,
+  memberId: documentIdSchema,
   onArrive: z.boolean(),
   onLeave: z.boolean(),
 });
 
 // An invalid fix, or an invalid part of one, becomes null so that it never stops an SOS.
-const sosFix = z.object({
-  lat: latitude,
+const sosFixSchema = z.object({
+  lat: latitudeSchema,
   lng: z.number().min(-180).max(180),
   recordedAtMs: z.number().min(0),
   accuracyM: z.number().min(0).nullable().catch(null),
@@ -74,9 +77,9 @@ const sosFix = z.object({
 });
 
 export const sosInput = z.strictObject({
-  sosId: clientId,
-  deviceId: clientId,
-  fix: sosFix.nullable().catch(null),
+  sosId: clientIdSchema,
+  deviceId: clientIdSchema,
+  fix: sosFixSchema.nullable().catch(null),
 });
 
 export const pushTokenInput = z.strictObject({

@@ -1,5 +1,5 @@
 export const LOW_BATTERY_PCT = 10;
-export const RECOVERED_BATTERY_PCT = 20;
+const RECOVERED_BATTERY_PCT = 20;
 
 export const INITIAL_BATTERY_STATE = { isLow: false, changedAtMs: null };
 

@@ -21,11 +21,14 @@ export function normalizeLongitude(lng) {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }
 
+export function getMetersPerLongitudeDegree(lat) {
+  return METERS_PER_DEGREE * Math.cos(toRadians(lat));
+}
+
 /** Returns `origin` translated by `northM` and `eastM` meters, on a locally flat projection. */
 export function offsetCoordinate(origin, { northM = 0, eastM = 0 }) {
-  const metersPerLongitudeDegree = METERS_PER_DEGREE * Math.cos(toRadians(origin.lat));
   return {
     lat: origin.lat + northM / METERS_PER_DEGREE,
-    lng: normalizeLongitude(origin.lng + eastM / metersPerLongitudeDegree),
+    lng: normalizeLongitude(origin.lng + eastM / getMetersPerLongitudeDegree(origin.lat)),
   };
 }

@@ -1,5 +1,5 @@
 export const SUPPORTED_LANGUAGES = ["en", "es", "fr", "de", "pt", "ar", "hi", "zh"];
-export const DEFAULT_LANGUAGE = "en";
+const DEFAULT_LANGUAGE = "en";
 
 /** Returns the first supported language among `languageTags` (BCP 47, most preferred first). */
 export function resolveLanguage(languageTags) {

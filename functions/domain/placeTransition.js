@@ -1,7 +1,7 @@
 import { getDistanceM } from "./geometry.js";
 import { MINUTE_MS, SECOND_MS } from "./time.js";
 
-export const EXIT_HYSTERESIS_M = 50;
+const EXIT_HYSTERESIS_M = 50;
 export const MAX_ALERT_ACCURACY_M = 200;
 export const ALERT_SUPPRESSION_MS = 10 * MINUTE_MS;
 

@@ -50,20 +50,18 @@ export function suspendHiddenEntries(presence, share, nowMs) {
 function evaluateEntry(entry, { fix, previousFix, shareWrittenAtMs }) {
   if (entry.isSuspended || fix.writtenAtMs < entry.configuredAtMs) return { entry, alert: null };
 
+  const isContinuous = previousFix !== null && previousFix.writtenAtMs >= shareWrittenAtMs;
   const canInitialize =
-    entry.inside === null &&
-    previousFix !== null &&
-    previousFix.writtenAtMs >= shareWrittenAtMs &&
-    isFixUsableForAlerts(previousFix, null);
+    entry.inside === null && isContinuous && isFixUsableForAlerts(previousFix, null);
   const initialEntry = canInitialize ? getPlaceTransition(entry, previousFix).entry : entry;
   const transition = getPlaceTransition(initialEntry, fix);
   if (transition.entry === entry) return transition;
 
   // Triggers can run after a pause or an exclusion has already ended. The owner may not have seen
-  // a fix written under an earlier Share, and a missing previous fix means that sharing had stopped.
+  // a fix written under an earlier Share, nor the movement between that fix and the next.
   const unknownEntry = { ...entry, ...UNKNOWN_PLACE_STATE };
   if (fix.writtenAtMs < shareWrittenAtMs) return { entry: unknownEntry, alert: null };
-  return previousFix === null ? getPlaceTransition(unknownEntry, fix) : transition;
+  return isContinuous ? transition : getPlaceTransition(unknownEntry, fix);
 }
 
 /**
@@ -80,6 +78,12 @@ export function evaluateFix(presence, { fix, previousFix, shareWrittenAtMs }) {
       if (entry !== storedEntry) changedPlaces[placeId] = entry;
       if (alert)
         alerts.push({ ...alert, ownerId: entry.ownerId, placeId, placeName: entry.placeName });
+    }
+  } else if (previousFix === null) {
+    // Sharing had stopped, and the next fix will have a predecessor, so the reset cannot wait.
+    for (const [placeId, entry] of Object.entries(presence.places)) {
+      const isOutdated = entry.inside !== null && entry.changedAtMs < fix.recordedAtMs;
+      if (isOutdated) changedPlaces[placeId] = { ...entry, ...UNKNOWN_PLACE_STATE };
     }
   }
 

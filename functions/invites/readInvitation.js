@@ -5,7 +5,7 @@ import { buildQuery, getReference } from "../database/references.js";
 import { MAX_CONNECTIONS } from "../domain/limits.js";
 import { isInviteOpen } from "./inviteRecords.js";
 
-async function readParty(transaction, uid) {
+async function readMemberWithConnections(transaction, uid) {
   const [memberState, connections] = await Promise.all([
     readMemberState(transaction, uid),
     queryRecords(transaction, buildQuery("connections", { ownerId: uid, status: "accepted" })),
@@ -28,8 +28,8 @@ export async function readInvitation(transaction, inviteeId, code) {
   if (!invite) throw createRefusal("invite-not-found");
 
   const [inviter, invitee] = await Promise.all([
-    readParty(transaction, invite.inviterId),
-    readParty(transaction, inviteeId),
+    readMemberWithConnections(transaction, invite.inviterId),
+    readMemberWithConnections(transaction, inviteeId),
   ]);
   if (!invitee.user) throw createRefusal("profile-not-found");
   if (!inviter.user) throw createRefusal("invite-not-found");

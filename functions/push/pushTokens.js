@@ -1,3 +1,4 @@
+import { getAuth } from "firebase-admin/auth";
 import { FieldValue } from "firebase-admin/firestore";
 import { readUser } from "../account/readUser.js";
 import { queryReferences, runTransaction } from "../database/records.js";
@@ -5,18 +6,28 @@ import { buildContainsQuery, getReference } from "../database/references.js";
 
 const MAX_PUSH_TOKENS = 10;
 
+/** Returns no tokens if a password change or reset has revoked the sign-ins that registered them. */
+export async function getValidPushTokens({ id, pushTokens, pushTokenRegisteredAtMs }) {
+  if (pushTokens.length === 0) return [];
+  const { tokensValidAfterTime } = await getAuth().getUser(id);
+  return pushTokenRegisteredAtMs < Date.parse(tokensValidAfterTime) ? [] : pushTokens;
+}
+
 /** Moves `token` to the caller's account, which keeps its most recently registered tokens. */
 export async function registerPushToken({ uid }, { token }) {
   await runTransaction(async (transaction) => {
-    const user = await readUser(transaction, uid);
-    if (user.pushTokens.includes(token)) return;
+    const validTokens = await getValidPushTokens(await readUser(transaction, uid));
+    if (validTokens.includes(token)) return;
 
     const query = buildContainsQuery("users", "pushTokens", token);
     for (const reference of await queryReferences(transaction, query)) {
+      if (reference.id === uid) continue;
       transaction.update(reference, { pushTokens: FieldValue.arrayRemove(token) });
     }
-    const pushTokens = [...user.pushTokens, token].slice(-MAX_PUSH_TOKENS);
-    transaction.update(getReference("users", uid), { pushTokens });
+    transaction.update(getReference("users", uid), {
+      pushTokens: [...validTokens, token].slice(-MAX_PUSH_TOKENS),
+      pushTokenRegisteredAt: FieldValue.serverTimestamp(),
+    });
   });
 }
 

@@ -3,6 +3,7 @@ import { warn } from "firebase-functions/logger";
 import { readRecords } from "../database/records.js";
 import { getConnectionReference, getReference } from "../database/references.js";
 import { buildPushPayload } from "./buildPushPayload.js";
+import { getValidPushTokens } from "./pushTokens.js";
 
 async function sendPush(pushGateway, alertEvent, extraData) {
   const recipientReference = getReference("users", alertEvent.recipientId);
@@ -10,14 +11,16 @@ async function sendPush(pushGateway, alertEvent, extraData) {
     recipientReference,
     getConnectionReference(alertEvent.recipientId, alertEvent.memberId),
   ]);
-  if (!recipient || !connection || recipient.pushTokens.length === 0) return;
+  if (!recipient || !connection) return;
+  const tokens = await getValidPushTokens(recipient);
+  if (tokens.length === 0) return;
 
   const payload = buildPushPayload(alertEvent, {
     language: recipient.language,
     memberName: connection.nickname ?? connection.memberDisplayName,
     extraData,
   });
-  const { invalidTokens } = await pushGateway.send(recipient.pushTokens, payload);
+  const { invalidTokens } = await pushGateway.send(tokens, payload);
   if (invalidTokens.length > 0) {
     await recipientReference.update({ pushTokens: FieldValue.arrayRemove(...invalidTokens) });
   }

@@ -31,7 +31,7 @@ function buildFix({ batteryPct, charging, recordedAtMs, ...position }, session, 
 }
 
 /** Writes the session, its fix and its events. Returns the events and the newest known fix. */
-async function openSession(transaction, uid, { sosId, deviceId, fix }) {
+async function writeSosSession(transaction, uid, { sosId, deviceId, fix }) {
   const { share, sos } = await readMemberState(transaction, uid);
   if (!share) throw createRefusal("profile-not-found");
   if (sos?.sosId === sosId) return { alertEvents: [], newestFix: null };
@@ -57,7 +57,10 @@ async function openSession(transaction, uid, { sosId, deviceId, fix }) {
   transaction.set(getReference("sosSessions", uid), encodeRecord(session));
 
   const sosFix = fix && buildFix(fix, session, share);
-  const isNewest = sosFix !== null && sosFix.recordedAtMs >= (storedFix?.recordedAtMs ?? 0);
+  // The sender is with the SOS device, so its fix replaces even a newer one from another device.
+  const isNewest =
+    sosFix !== null &&
+    (storedFix?.deviceId !== deviceId || sosFix.recordedAtMs >= storedFix.recordedAtMs);
   if (isNewest) transaction.set(fixReference, encodeRecord(sosFix));
 
   const alertEvents = recipientIds.map((recipientId) =>
@@ -75,7 +78,7 @@ async function openSession(transaction, uid, { sosId, deviceId, fix }) {
 /** Starts an SOS, leaving the Share unchanged. A repeated `sosId` does nothing. */
 export async function startSos({ uid, pushGateway }, input) {
   const { alertEvents, newestFix } = await runTransaction((transaction) =>
-    openSession(transaction, uid, input),
+    writeSosSession(transaction, uid, input),
   );
   const coordinate = newestFix ? { lat: newestFix.lat, lng: newestFix.lng } : {};
   await sendPushes(pushGateway, alertEvents, coordinate);

@@ -82,16 +82,13 @@ test("empty states", async ({ openScene, newUser }) => {
 
 test("loading and load errors", async ({ openScene, newUser }) => {
   const scene = await openScene({ user: newUser });
-  const restartWithoutSlices = async (sliceNames) => {
-    const keys = sliceNames.map((name) => `user:${newUser.uid}:session.${name}`);
-    await scene.page.evaluate(
-      (storageKeys) => storageKeys.forEach((key) => sessionStorage.removeItem(key)),
-      keys,
-    );
-    await scene.restartApp({ isOnline: true });
-  };
   await scene.stallRequests(/Firestore\/Listen|getInviteCode|previewInvite/);
-  await restartWithoutSlices(["connections", "invites", "places", "newestEvents"]);
+  await scene.restartWithSlices(newUser, {
+    connections: null,
+    invites: null,
+    places: null,
+    newestEvents: null,
+  });
   await scene.waitForMap();
   await scene.captureScreen("map-loading");
   await scene.pressRow("alerts.title");
@@ -112,9 +109,22 @@ test("loading and load errors", async ({ openScene, newUser }) => {
   await scene.pressButton("invite.title");
   await scene.captureScreen("invite-error");
   await scene.goBack();
+  await scene.openTab("places.title");
+  await scene.captureScreen("places-error");
   await scene.openTab("map.title");
   await scene.captureScreen("map-error");
-  await restartWithoutSlices(["profile"]);
+  await scene.pressRow("alerts.title");
+  await scene.captureScreen("alerts-error");
+  await scene.restartWithSlices(newUser, { profile: null });
   await scene.waitForText("auth.loadingAccount");
   await scene.captureScreen("profile-loading");
+});
+
+test("a render error", async ({ openScene }) => {
+  const scene = await openScene({ expectedErrors: [/normalize/] });
+  await scene.waitForText("welcome.consent.title");
+  await scene.page.evaluate(() => delete String.prototype.normalize);
+  await scene.pressButton("auth.createAccount");
+  await scene.waitForText("crash.title");
+  await scene.captureScreen("crash");
 });

@@ -24,7 +24,7 @@ async function captureStableScreenshot(page, filePath) {
 }
 
 /** Adds controls that take translation keys, so that one scene runs in every language. */
-function createSceneControls({ page, answerDialog }, t, outputDirectory) {
+function createSceneControls({ page, answerDialog, restartApp }, t, outputDirectory) {
   const findControl = (role, key, values) => page.getByRole(role, { name: t(key, values) }).last();
   return {
     captureScreen: (name) =>
@@ -44,6 +44,13 @@ function createSceneControls({ page, answerDialog }, t, outputDirectory) {
     waitForText: (key, values) =>
       page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
     goBack: () => page.getByLabel(/back$/i).filter({ visible: true }).last().click(),
+    async restartWithSlices({ uid }, slices) {
+      for (const [name, value] of Object.entries(slices)) {
+        const entry = [`user:${uid}:session.${name}`, JSON.stringify(value)];
+        await page.evaluate(([key, json]) => sessionStorage.setItem(key, json), entry);
+      }
+      await restartApp({ isOnline: true });
+    },
     stallRequests: (urlPattern) => page.route(urlPattern, () => {}),
   };
 }
@@ -86,8 +93,15 @@ export const test = browserTest.extend({
   },
 });
 
-export async function startSharing(scene, count = 4) {
+export async function startSharing(scene) {
   await scene.pressSwitch("sharing.switchLabel");
-  await scene.pressButton("startSharing.submit", { count });
-  await scene.waitForText("sharing.visibleTo", { count });
+  await scene.pressButton("startSharing.submit", { count: 4 });
+  await scene.waitForText("sharing.visibleTo", { count: 4 });
+}
+
+export async function captureRefusal(scene, code, reason) {
+  await scene.openLink(`porchlight://i/${code}`);
+  await scene.waitForText(`accept.refusal.${reason}`);
+  await scene.captureScreen(`accept-${reason}`);
+  await scene.goBack();
 }

@@ -1,24 +1,17 @@
-import { test } from "./fixtures.js";
+import { createTestUser, getAdminFirestore } from "../../test/support/emulator.js";
+import { captureRefusal, test } from "./fixtures.js";
 
-test("invitation input and refusals", async ({ openScene, newUser }) => {
+const UNKNOWN_CODE = "K7QM4XPD";
+
+test("invitation input", async ({ openScene, newUser }) => {
   const scene = await openScene({ user: newUser });
   await scene.pressButton("invite.title");
-  const ownCode = await scene.page.getByTestId("personal-code").textContent();
   await scene.openTab("invite.phone.tab");
   await scene.fillField("invite.phone.label", "12ab");
   await scene.pressButton("invite.phone.compose");
   await scene.fillField("invite.enterCode", "K7QM 4XP0");
   await scene.pressButton("common.continue");
   await scene.captureScreen("invite-invalid");
-
-  const codesByReason = { "invite-not-found": "K7QM4XPD", "already-connected": ownCode };
-  for (const [reason, code] of Object.entries(codesByReason)) {
-    await scene.fillField("invite.enterCode", code);
-    await scene.pressButton("common.continue");
-    await scene.waitForText(`accept.refusal.${reason}`);
-    await scene.captureScreen(`accept-${reason}`);
-    await scene.goBack();
-  }
 
   await scene.openTab("invite.qr.tab");
   await scene.pressButton("invite.qr.scan");
@@ -44,4 +37,36 @@ test("saving a nearby place", async ({ openScene, newUser }) => {
   await scene.pressButton("placeEditor.save");
   await scene.waitForText("placeDetail.noMembers");
   await scene.captureScreen("place-detail-empty");
+});
+
+test("invitation refusals", async ({ openScene, newUser }) => {
+  const inviter = await createTestUser();
+  const createCode = async () => (await inviter.call("createInvite", { channel: "link" })).code;
+  const [expiredCode, usedCode] = [await createCode(), await createCode()];
+  await getAdminFirestore()
+    .doc(`invites/${expiredCode}`)
+    .update({ expiresAt: new Date(0) });
+  await (
+    await createTestUser()
+  ).call("acceptInvite", { code: usedCode, shouldShareLocation: false });
+  const scene = await openScene({ user: newUser });
+
+  await captureRefusal(scene, (await newUser.call("getInviteCode")).code, "already-connected");
+  await captureRefusal(scene, expiredCode, "invite-expired");
+  await captureRefusal(scene, usedCode, "invite-used");
+  await captureRefusal(scene, UNKNOWN_CODE, "invite-not-found");
+  for (let attemptIndex = 0; attemptIndex < 10; attemptIndex++) {
+    await Promise.allSettled([newUser.call("previewInvite", { code: UNKNOWN_CODE })]);
+  }
+  await captureRefusal(scene, UNKNOWN_CODE, "rate-limited");
+});
+
+test("an invite that Android did not confirm", async ({ openScene, newUser }) => {
+  const { code } = await newUser.call("createInvite", { channel: "link" });
+  const scene = await openScene({ user: newUser });
+  await scene.restartWithSlices(newUser, { unconfirmedInviteCode: code });
+  await scene.pressButton("invite.title");
+  await scene.openTab("invite.link.tab");
+  await scene.waitForText("invite.unconfirmed.title");
+  await scene.captureScreen("invite-unconfirmed");
 });

@@ -5,7 +5,7 @@ import { uploadFix } from "../../src/services/fixService.js";
 import { createPlaceId } from "../../src/services/placeService.js";
 import { activateShare } from "../../src/services/shareService.js";
 import { connectUsers, createTestUser } from "../../test/support/emulator.js";
-import { test } from "./fixtures.js";
+import { captureRefusal, test } from "./fixtures.js";
 
 const CENTER = DEMO_PLACES.school.coordinate;
 const GIVEN_NAMES = ["Alexandria-Josephine", "Ben", "Chloé", "Dev", "Emi", "Farid", "Gia", "Hugo"];
@@ -73,4 +73,10 @@ test("every limit reached", async ({ openScene, newUser }) => {
   }
   await scene.openTab("places.title");
   await scene.captureScreen("places-limit");
+
+  const otherUser = await createTestUser();
+  const getCode = async (user) => (await user.call("getInviteCode")).code;
+  await captureRefusal(scene, await getCode(otherUser), "connection-limit-exceeded");
+  const otherScene = await openScene({ user: otherUser });
+  await captureRefusal(otherScene, await getCode(newUser), "inviter-limit-exceeded");
 });

@@ -68,6 +68,14 @@ test("sending an SOS", async ({ openScene, family }) => {
   await scene.captureScreen("sos-sent");
   await scene.goBack();
   await scene.captureScreen("map-own-sos");
+  await scene.pressButton("sos.view");
+  await scene.changeSystemSettings({ locationPermission: "denied" });
+  await scene.captureScreen("sos-no-location");
+  await scene.changeSystemSettings({ locationPermission: "always" });
+  await scene.setOnline(false);
+  await scene.pressButton("dialogs.cancelSos.confirm");
+  await scene.chooseInDialog("dialogs.cancelSos.confirm");
+  await scene.captureScreen("sos-cancelling");
 });
 
 test("receiving an SOS @main", async ({ openScene, family }) => {
@@ -78,4 +86,19 @@ test("receiving an SOS @main", async ({ openScene, family }) => {
   await scene.captureScreen("alerts-sos");
   await scene.pressButton("sos.showOnMap");
   await scene.captureScreen("member-sos");
+});
+
+test("interrupted sharing", async ({ openScene, newUser }) => {
+  const scene = await openScene({ user: newUser });
+  await scene.page.route(/documents:commit/, (route) =>
+    route.request().postData().includes('"recordedAt"') ? route.abort() : route.fallback(),
+  );
+  await scene.pressSwitch("sharing.switchLabel");
+  await scene.waitForText("notices.unreachable.message");
+  await scene.captureScreen("map-unreachable");
+  await scene.changeSystemSettings({ locationPermission: "denied" });
+  await scene.waitForText("notices.permissionNeeded.title");
+  await scene.changeSystemSettings({ locationPermission: "always" });
+  await scene.waitForText("notices.interrupted.title");
+  await scene.captureScreen("map-interrupted");
 });

@@ -13,6 +13,13 @@ const COLOR_NAMES_BY_VARIANT = {
   onSosShaded: { background: "sosShadeFill", foreground: "onFill" },
 };
 
+// A disabled label stays legible, because it often says what to do, as "Connect to sign in" does.
+const DISABLED_COLOR_NAMES = {
+  filled: { background: "divider", foreground: "secondaryText" },
+  plain: { foreground: "secondaryText" },
+  onSosShaded: { foreground: "onFill" },
+};
+
 export default function Button({
   label,
   accessibilityLabel = label,
@@ -26,7 +33,9 @@ export default function Button({
   style,
 }) {
   const { colors } = useTheme();
-  const { background, foreground } = COLOR_NAMES_BY_VARIANT[variant];
+  const { background, foreground } = isDisabled
+    ? (DISABLED_COLOR_NAMES[variant] ?? DISABLED_COLOR_NAMES.filled)
+    : COLOR_NAMES_BY_VARIANT[variant];
   return (
     <Pressable
       role="button"
@@ -38,7 +47,6 @@ export default function Button({
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: colors[background] },
-        isDisabled && styles.disabled,
         pressed && pressedStyle,
         style,
       ]}
@@ -70,6 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg, gap: 6 },
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 });

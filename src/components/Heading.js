@@ -5,7 +5,7 @@ import AppText from "./AppText.js";
 /** A title with an optional sentence below it. */
 export default function Heading({ title, message, variant = "title", isCentered = false }) {
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, variant === "largeTitle" && styles.large]}>
       <AppText role="heading" variant={variant} isCentered={isCentered}>
         {title}
       </AppText>
@@ -24,4 +24,5 @@ export default function Heading({ title, message, variant = "title", isCentered 
 
 const styles = StyleSheet.create({
   heading: { alignSelf: "stretch", gap: spacing.xs },
+  large: { marginBottom: spacing.sm },
 });

@@ -56,5 +56,5 @@ export default function ReceivedSosCard({ connection, hasMapButton = true }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, opacity: 1 },
+  button: { flexGrow: 1 },
 });

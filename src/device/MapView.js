@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import { Platform } from "react-native";
 import NativeMapView from "react-native-maps";
-import { fromNativeCoordinate } from "./coordinates.js";
-import { getCoordinatesToFit, getInitialRegion, getRegionWidthM } from "./mapRegions.js";
+import { fromNativeCoordinate, toNativeCoordinate } from "./coordinates.js";
+import { getInitialRegion, getRegionWidthM } from "./mapRegions.js";
 
 /** One native map, from its creation to its removal. */
 function MapInstance({
@@ -37,7 +37,7 @@ function MapInstance({
   useImperativeHandle(ref, () => ({
     fitCoordinates(coordinates, { edgePadding, isAnimated }) {
       if (coordinates.length === 0) return;
-      mapRef.current.fitToCoordinates(getCoordinatesToFit(coordinates), {
+      mapRef.current.fitToCoordinates(coordinates.map(toNativeCoordinate), {
         // The native map adds `mapPadding` to `edgePadding`.
         edgePadding: { ...edgePadding, bottom: edgePadding.bottom - bottomPadding },
         animated: isAnimated,

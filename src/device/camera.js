@@ -1,6 +1,5 @@
 import { Camera } from "expo-camera";
-
-const toPermission = ({ status, canAskAgain }) => ({ status, canAskAgain });
+import { toPermission } from "./permissions.js";
 
 export async function getPermission() {
   return toPermission(await Camera.getCameraPermissionsAsync());

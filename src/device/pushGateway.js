@@ -1,7 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
-
-const toPermission = ({ status, canAskAgain }) => ({ status, canAskAgain });
+import { toPermission } from "./permissions.js";
 
 /** The prefix tells the server whether `data` is an APNs or an FCM token. */
 const formatToken = ({ type, data }) => `${type}:${data}`;

@@ -3,7 +3,7 @@ import {
   findContainingPlace,
   getMemberName,
   getMemberStatus,
-  isSosActive,
+  isMemberSosActive,
 } from "../utils/members.js";
 import { useNowMs, useTrackerStore } from "./useRuntime.js";
 import { useRecords, useSessionStore } from "./useSession.js";
@@ -29,7 +29,7 @@ export function useConnection(memberId) {
 /** Returns the connections whose SOS the user is receiving now. */
 export function useSosSenders() {
   const nowMs = useNowMs();
-  return useAcceptedConnections().filter((connection) => isSosActive(connection, nowMs));
+  return useAcceptedConnections().filter((connection) => isMemberSosActive(connection, nowMs));
 }
 
 /** Returns the connections that a new SOS from the user would reach. */

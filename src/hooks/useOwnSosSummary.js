@@ -4,8 +4,8 @@ import { MINUTE_MS } from "../../functions/domain/time.js";
 import { joinDetails } from "../utils/joinDetails.js";
 import { useNowMs, useTrackerStore } from "./useRuntime.js";
 
-function selectIsLocationUpdating({ ownPosition, permission, uploadProblem }) {
-  return ownPosition !== null && permission?.areServicesEnabled && uploadProblem === null;
+function selectIsLocationUpdating({ ownPosition, permission, uploadError }) {
+  return ownPosition !== null && permission?.areServicesEnabled && uploadError === null;
 }
 
 /** Returns `{ title, message }` for the state of the user's own SOS, or null if there is none. */

@@ -4,7 +4,7 @@ import { useRequest } from "./useRequest.js";
 import { useRuntime, useTrackerStore } from "./useRuntime.js";
 
 /** Returns a function that resolves to `{ shouldKeepSos }`, or to null if the user cancels. */
-export function useViewerRemovalDialog() {
+function useViewerRemovalDialog() {
   const { t } = useTranslation();
   const { dialogs } = useRuntime().device;
 

@@ -3,14 +3,13 @@ import {
   arrayRemove,
   arrayUnion,
   doc,
-  getDoc,
   serverTimestamp,
   Timestamp,
   writeBatch,
 } from "firebase/firestore/lite";
 import { withTimeout } from "../utils/withTimeout.js";
-import { REQUEST_TIMEOUT_MS } from "./requests.js";
-import { subscribeToDocument, toRecord } from "./snapshots.js";
+import { fetchDocument, REQUEST_TIMEOUT_MS } from "./requests.js";
+import { subscribeToDocument } from "./snapshots.js";
 
 function toExpiresAt(expiresAtMs) {
   return expiresAtMs === null ? null : Timestamp.fromMillis(expiresAtMs);
@@ -27,9 +26,8 @@ function updateShare({ liteFirestore }, uid, fields, { sharingEnabled, shouldDel
   return withTimeout(batch.commit(), REQUEST_TIMEOUT_MS);
 }
 
-export async function fetchShare(firebase, uid) {
-  const read = getDoc(doc(firebase.liteFirestore, "shares", uid));
-  return toRecord(await withTimeout(read, REQUEST_TIMEOUT_MS));
+export function fetchShare(firebase, uid) {
+  return fetchDocument(firebase, `shares/${uid}`);
 }
 
 export function subscribeToShare(firebase, uid, onChange, onError) {
@@ -37,13 +35,11 @@ export function subscribeToShare(firebase, uid, onChange, onError) {
   return subscribeToDocument(reference, onChange, onError);
 }
 
-/** Makes `deviceId` the reporting device. An omitted `sosExcludedUserIds` stays unchanged. */
-export function activateShare(firebase, uid, settings) {
-  const { deviceId, viewerIds, sosExcludedUserIds, expiresAtMs = null } = settings;
+/** Makes `deviceId` the reporting device. */
+export function activateShare(firebase, uid, { deviceId, viewerIds, expiresAtMs = null }) {
   const fields = {
     state: "active",
     viewerIds,
-    ...(sosExcludedUserIds && { sosExcludedUserIds }),
     reportingDeviceId: deviceId,
     expiresAt: toExpiresAt(expiresAtMs),
   };

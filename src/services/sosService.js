@@ -1,8 +1,6 @@
-import { doc as getListenerReference } from "firebase/firestore";
-import { doc, getDoc } from "firebase/firestore/lite";
-import { withTimeout } from "../utils/withTimeout.js";
-import { callFunction, REQUEST_TIMEOUT_MS } from "./requests.js";
-import { subscribeToDocument, toRecord } from "./snapshots.js";
+import { doc } from "firebase/firestore";
+import { callFunction, fetchDocument } from "./requests.js";
+import { subscribeToDocument } from "./snapshots.js";
 
 // Both calls are idempotent, so retrying a stalled one is faster than the default timeout.
 const SOS_CALL_TIMEOUT_MS = 15_000;
@@ -20,12 +18,11 @@ export function acknowledgeSos(firebase, memberId) {
   return callFunction(firebase, "acknowledgeSos", { memberId });
 }
 
-export async function fetchSosSession(firebase, uid) {
-  const read = getDoc(doc(firebase.liteFirestore, "sosSessions", uid));
-  return toRecord(await withTimeout(read, REQUEST_TIMEOUT_MS));
+export function fetchSosSession(firebase, uid) {
+  return fetchDocument(firebase, `sosSessions/${uid}`);
 }
 
 export function subscribeToSosSession(firebase, uid, onChange, onError) {
-  const reference = getListenerReference(firebase.firestore, "sosSessions", uid);
+  const reference = doc(firebase.firestore, "sosSessions", uid);
   return subscribeToDocument(reference, onChange, onError);
 }

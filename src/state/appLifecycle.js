@@ -1,4 +1,5 @@
 import { logError } from "../utils/logError.js";
+import { createSerialQueue } from "../utils/serialQueue.js";
 import { clearUserStorage, createDeviceStorage } from "../utils/userStorage.js";
 import { watchAuthUser } from "./authUser.js";
 import { watchDeviceState } from "./deviceState.js";
@@ -11,6 +12,7 @@ async function eraseSession({ appStore, device, tracker }) {
   appStore.setState({ session: null, pendingDisplayName: null });
   await tracker.stop();
   await clearUserStorage(device.storage);
+  await device.shareSheet.deleteSharedFiles();
   await device.pushGateway.dismissNotifications();
 }
 
@@ -59,10 +61,9 @@ function detachSession({ appStore, tracker }) {
 /** Keeps `runtime.appStore` current while the UI is mounted. Returns the stop function. */
 export function startAppLifecycle(runtime) {
   // Transitions run in sequence, so a sign-in never overlaps the erasure of the previous account.
-  let lastTransition = restoreStoredState(runtime).catch(logError);
-  const enqueueTransition = (transition) => {
-    lastTransition = lastTransition.then(transition).catch(logError);
-  };
+  const transitionQueue = createSerialQueue();
+  const enqueueTransition = (transition) => transitionQueue.enqueueTask(transition).catch(logError);
+  enqueueTransition(() => restoreStoredState(runtime));
 
   const unsubscribeFunctions = [
     watchDeviceState(runtime),

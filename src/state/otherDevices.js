@@ -1,4 +1,4 @@
-import { unregisterPushToken } from "../services/profileService.js";
+import { registerPushToken, unregisterPushToken } from "../services/profileService.js";
 
 /** Ends what the user's other devices do for the account: reporting location, and push. */
 export async function disconnectOtherDevices({ firebase, tracker }, store) {
@@ -6,4 +6,6 @@ export async function disconnectOtherDevices({ firebase, tracker }, store) {
   const { profile, pushToken } = store.getState();
   const otherTokens = profile.pushTokens.filter((token) => token !== pushToken);
   await Promise.all(otherTokens.map((token) => unregisterPushToken(firebase, token)));
+  // The password change invalidated this device's registration too.
+  if (pushToken) await registerPushToken(firebase, pushToken);
 }

@@ -1,6 +1,7 @@
 import { MAX_PERSON_NAME_LENGTH } from "../../functions/domain/limits.js";
 import { signOutUser, verifySignIn } from "../services/authService.js";
 import { createProfile, subscribeToProfile } from "../services/profileService.js";
+import { isPermissionDenied } from "../utils/errors.js";
 import { logError } from "../utils/logError.js";
 import { applyLanguage } from "./language.js";
 import { setLoadError, setSlice } from "./sessionStore.js";
@@ -39,6 +40,6 @@ export function watchProfile(runtime, user, store) {
 
   return subscribeToProfile(firebase, user.uid, handleProfile, (error) => {
     setLoadError(store, "profile", error);
-    if (error.code === "permission-denied") createMissingProfile().catch(logError);
+    if (isPermissionDenied(error)) createMissingProfile().catch(logError);
   });
 }

@@ -15,7 +15,8 @@ export async function applyPushToken({ firebase }, store, token) {
   if (previousToken && previousToken !== token) await unregisterPushToken(firebase, previousToken);
   // Stored before it is registered, so that sign-out removes it even if the response is lost.
   store.setState({ pushToken: token });
-  if (profile.pushTokens.includes(token)) return;
+  // A new sign-in always registers: a password reset invalidates tokens that are still listed.
+  if (previousToken === token && profile.pushTokens.includes(token)) return;
   // A password change removes this token while the ID token is still valid. It must not return.
   await verifySignIn(firebase);
   await registerPushToken(firebase, token);

@@ -12,7 +12,7 @@ const isNumber = Number.isFinite;
 const matchRecords = (shape) => matchArray(matchShape(shape));
 const areFixes = matchRecords({ lat: isNumber, lng: isNumber, recordedAtMs: isNumber });
 
-// Names the slices that outlast a restart. A stored value that fails its check is ignored.
+// Names the slices that persist across a restart. A stored value that fails its check is ignored.
 const SLICE_VALIDATORS = {
   profile: matchShape({ displayName: isString, language: isString, pushTokens: isIdList }),
   connections: matchRecords({

@@ -35,12 +35,16 @@ export function getUploadAuthorization(state, nowMs) {
   return isReportingShare(state, nowMs) ? "share" : null;
 }
 
-/** Returns `state` without a consent that has ended, and without the position queued under it. */
+/** Returns `state` without a consent that has ended, and without the positions stored under it. */
 export function discardEndedConsent(state, nowMs) {
   return {
     ...state,
     hasSharingConsent: isReportingShare(state, nowMs),
-    ...(!isTracking(state, nowMs) && { queuedPosition: null, uploadFailure: null }),
+    ...(!isTracking(state, nowMs) && {
+      queuedPosition: null,
+      lastUpload: null,
+      uploadFailure: null,
+    }),
   };
 }
 

@@ -11,7 +11,8 @@ export function createHeartbeatJob({ getState }, locationReader) {
   async function requestFreshPosition() {
     await locationReader.refreshOwnPosition();
     const nowMs = Date.now();
-    if (getDueAtMs(nowMs) === nowMs) throw new Error("The OS provided no fresh position");
+    if (getDueAtMs(nowMs) === nowMs)
+      throw new Error("refreshOwnPosition returned no position newer than lastUpload");
   }
 
   return createJob({ getDueAtMs, runAttempt: requestFreshPosition });

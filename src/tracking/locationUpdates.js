@@ -9,7 +9,7 @@ export async function stopAllBackgroundUpdates(device) {
   for (const mode of BACKGROUND_MODES) await device.location.stopBackgroundUpdates(mode);
 }
 
-/** Returns the background `modes` that `state` calls for, and whether they can be started now. */
+/** Returns the background `modes` that `state` requires, and whether they can be started now. */
 function getRequiredUpdates(state, nowMs) {
   const { isClosed, isUiVisible, permission } = state;
   const isRequired = { sharing: isReportingShare(state, nowMs), sos: isTrackingSos(state, nowMs) };
@@ -20,7 +20,7 @@ function getRequiredUpdates(state, nowMs) {
   };
 }
 
-/** Keeps the OS's background updates and foreground watch in step with the session state. */
+/** Keeps the OS's background updates and foreground watch synchronized with the session state. */
 export function createLocationUpdates({ device, getState, getNotificationText }, locationReader) {
   const { location } = device;
   const callQueue = createSerialQueue();
@@ -30,7 +30,7 @@ export function createLocationUpdates({ device, getState, getNotificationText },
 
   async function applyBackgroundUpdates({ modes, canStart }) {
     // Stopping one mode would end a shared service that the other needs and cannot restart. The
-    // surplus mode then runs until the app is opened; the upload policy ignores it.
+    // redundant mode then runs until the app is opened; the upload policy ignores it.
     const canStop = canStart || modes.length === 0 || !location.hasSharedForegroundService;
     for (const mode of BACKGROUND_MODES) {
       if (canStop && !modes.includes(mode)) await location.stopBackgroundUpdates(mode);

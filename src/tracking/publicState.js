@@ -35,7 +35,7 @@ function summarizeSos(state, nowMs) {
   };
 }
 
-function getUploadProblem(state, nowMs) {
+function getUploadError(state, nowMs) {
   if (!isTracking(state, nowMs)) return null;
   if (!state.isOnline) return "offline";
   return state.isClockWrong ? "clock" : state.uploadFailure;
@@ -52,7 +52,7 @@ export function getPublicState(state, nowMs) {
     permission: state.permission,
     ownPosition: state.ownPosition,
     lastUploadAtMs: state.lastUpload?.sentAtMs ?? null,
-    uploadProblem: getUploadProblem(state, nowMs),
+    uploadError: getUploadError(state, nowMs),
   };
 }
 

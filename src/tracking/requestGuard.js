@@ -11,7 +11,8 @@ const MAX_SIGNED_OUT_DURATION_MS = HOUR_MS;
 async function assertOnline({ device, getState, updateState }) {
   // A suspended process misses connectivity events, so "offline" is confirmed on every attempt.
   if (!getState().isOnline) updateState({ isOnline: await device.network.getIsOnline() });
-  if (!getState().isOnline) throw createCodedError("unavailable", "The device is offline");
+  if (!getState().isOnline)
+    throw createCodedError("unavailable", "Request not sent: isOnline=false");
 }
 
 async function assertSignedIn({ firebase, uid, getState, updateState }) {
@@ -26,12 +27,16 @@ async function assertSignedIn({ firebase, uid, getState, updateState }) {
   const signedOutAtMs = getState().signedOutAtMs ?? Date.now();
   const isSignInLost = Date.now() - signedOutAtMs > MAX_SIGNED_OUT_DURATION_MS;
   updateState({ signedOutAtMs, isSignInLost });
-  throw createCodedError("unauthenticated", "The uid of the tracking session is not signed in");
+  throw createCodedError(
+    "unauthenticated",
+    "Request not sent: currentUid is not the session's uid",
+  );
 }
 
 /** Rejects unless the device is online, and the session is open and its user signed in. */
 export async function assertCanSendRequests(session) {
   await assertOnline(session);
   await assertSignedIn(session);
-  if (session.getState().isClosed) throw createCodedError("cancelled", "The session is closed");
+  if (session.getState().isClosed)
+    throw createCodedError("cancelled", "Request not sent: isClosed=true");
 }

@@ -1,7 +1,7 @@
 import { createSerialQueue } from "../utils/serialQueue.js";
 import { createDeviceStorage } from "../utils/userStorage.js";
 import { stopAllBackgroundUpdates } from "./locationUpdates.js";
-import { openSession } from "./openSession.js";
+import { openTrackingSession } from "./openTrackingSession.js";
 import { INITIAL_SESSION_STATE } from "./sessionState.js";
 
 // Lets a background launch queue a position before Auth has restored the sign-in.
@@ -25,7 +25,7 @@ export function createSessionManager(dependencies) {
 
   async function openUiSession(uid) {
     if (session && session.uid !== uid) await closeSession();
-    session ??= await openSession({ ...dependencies, uid });
+    session ??= await openTrackingSession({ ...dependencies, uid });
     await session.attachUi();
     await deviceStorage.writeJson(TRACKED_UID_KEY, uid);
   }
@@ -33,7 +33,7 @@ export function createSessionManager(dependencies) {
   async function openStoredSession() {
     if (session) return session;
     const uid = await deviceStorage.readJson(TRACKED_UID_KEY);
-    if (uid) session = await openSession({ ...dependencies, uid });
+    if (uid) session = await openTrackingSession({ ...dependencies, uid });
     else await stopAllBackgroundUpdates(device);
     return session;
   }

@@ -1,3 +1,4 @@
+import { isShareActive } from "../../functions/domain/visibility.js";
 import { activateShare, addShareMembers, setShareExpiry } from "../services/shareService.js";
 import { deliverWithdrawal, refreshDocuments } from "./deliveries.js";
 import { createCodedError } from "../utils/errors.js";
@@ -19,7 +20,7 @@ export function createShareActions(session, serverSync, locationReader) {
     await waitUntilPersisted();
   }
 
-  async function writeActivation({ viewerIds, sosExcludedUserIds, expiresAtMs = null }) {
+  async function writeActivation({ viewerIds, expiresAtMs = null }) {
     const permission = await locationReader.refreshPermission();
     if (!isLocationGranted(permission)) {
       const message = `activateSharing needs location permission; status=${permission.status}`;
@@ -27,7 +28,7 @@ export function createShareActions(session, serverSync, locationReader) {
     }
     const { deviceId } = getState();
     try {
-      await activateShare(firebase, uid, { deviceId, viewerIds, sosExcludedUserIds, expiresAtMs });
+      await activateShare(firebase, uid, { deviceId, viewerIds, expiresAtMs });
     } catch (error) {
       // The user is told that sharing did not start, but only the response may have been lost.
       await serverSync.submitWithdrawal({ type: "activation", deviceId });
@@ -37,7 +38,7 @@ export function createShareActions(session, serverSync, locationReader) {
       share: {
         state: "active",
         viewerIds,
-        sosExcludedUserIds: sosExcludedUserIds ?? getState().share.sosExcludedUserIds,
+        sosExcludedUserIds: getState().share.sosExcludedUserIds,
         reportingDeviceId: deviceId,
         expiresAtMs,
       },
@@ -49,6 +50,8 @@ export function createShareActions(session, serverSync, locationReader) {
   }
 
   async function writeExpiry(expiresAtMs) {
+    // Extending an expired Share would restart it without the confirmation of its viewers.
+    if (!isShareActive(getState().share, Date.now())) return;
     await setShareExpiry(firebase, uid, expiresAtMs);
     updateState({ share: { ...getState().share, expiresAtMs } });
   }

@@ -3,7 +3,7 @@ import { MINUTE_MS, SECOND_MS } from "../../functions/domain/time.js";
 import { isFutureTime, isRecordedBefore } from "./positions.js";
 
 export const THROTTLE_INTERVAL_MS = 15 * SECOND_MS;
-export const HEARTBEAT_INTERVAL_MS = 5 * MINUTE_MS;
+const HEARTBEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
 const MOVEMENT_THRESHOLD_M = 50;
 const FOREGROUND_MOVEMENT_THRESHOLD_M = 10;

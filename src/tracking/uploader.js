@@ -1,4 +1,4 @@
-import { canFlagFixAsSos } from "../../functions/domain/visibility.js";
+import { canFlagFixAsSos, isSosActive } from "../../functions/domain/visibility.js";
 import { fetchServerTimeMs } from "../services/authStateService.js";
 import { uploadFix } from "../services/fixService.js";
 import { readBatteryStatus } from "./batteryStatus.js";
@@ -20,7 +20,7 @@ export function createUploadJob(session, serverSync) {
     return isAllowed ? getUploadPlan(state, nowMs).uploadAtMs : null;
   }
 
-  /** Returns whether the device clock is wrong, or the previous result if the server is silent. */
+  /** Returns whether the device clock is wrong, or the previous result if the request fails. */
   async function detectWrongClock() {
     const serverTimeMs = await fetchServerTimeMs(firebase).catch(() => null);
     if (serverTimeMs === null) return getState().isClockWrong;
@@ -44,6 +44,9 @@ export function createUploadJob(session, serverSync) {
   async function handleDenial(error, authorization) {
     await serverSync.enqueueRequest(() => refreshDocuments(session));
     if (getUploadAuthorization(getState(), Date.now()) !== authorization) return;
+    // The rules protect the fix of another device's SOS. That denial is expected, and is retried.
+    const { sosSession, deviceId } = getState();
+    if (isSosActive(sosSession, Date.now()) && sosSession.deviceId !== deviceId) throw error;
     updateState({ isClockWrong: await detectWrongClock(), uploadFailure: "refused" });
     throw error;
   }

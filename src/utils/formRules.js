@@ -1,15 +1,12 @@
 import { getNameError } from "../../functions/domain/text.js";
+import { normalizeInput } from "./normalizeInput.js";
 
 export const MIN_PASSWORD_LENGTH = 8;
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 
 export function normalizeEmail(email) {
-  return email
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .trim()
-    .toLowerCase();
+  return normalizeInput(email).toLowerCase();
 }
 
 // Each function below returns a react-hook-form validator: true, or the message to show.

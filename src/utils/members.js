@@ -13,13 +13,13 @@ export function getShortMemberName(connection) {
   return connection.nickname ?? connection.memberDisplayName.split(" ")[0];
 }
 
-export function isSosActive(connection, nowMs) {
+export function isMemberSosActive(connection, nowMs) {
   return (connection.memberSosEndsAtMs ?? 0) > nowMs;
 }
 
 export function isFixVisible(connection, nowMs) {
   if (connection.status !== "accepted") return false;
-  return connection.memberShareState === "active" || isSosActive(connection, nowMs);
+  return connection.memberShareState === "active" || isMemberSosActive(connection, nowMs);
 }
 
 export function isFixStale(fix, nowMs) {
@@ -28,7 +28,7 @@ export function isFixStale(fix, nowMs) {
 
 /** Returns "sos", "paused", "locating" (sharing, with no fix yet), "stale" or "sharing". */
 export function getMemberStatus(connection, fix, nowMs) {
-  if (isSosActive(connection, nowMs)) return "sos";
+  if (isMemberSosActive(connection, nowMs)) return "sos";
   if (!isFixVisible(connection, nowMs)) return "paused";
   if (!fix) return "locating";
   return isFixStale(fix, nowMs) ? "stale" : "sharing";

@@ -1,4 +1,5 @@
 import { parsePhoneNumberFromString, validatePhoneNumberLength } from "libphonenumber-js/min";
+import { normalizeInput } from "./normalizeInput.js";
 
 const ERRORS_BY_LENGTH_RESULT = {
   INVALID_COUNTRY: "country-code",
@@ -8,12 +9,7 @@ const ERRORS_BY_LENGTH_RESULT = {
 
 /** Parses a typed or pasted number for `regionCode`. Returns `{ phoneE164 }` or `{ error }`. */
 export function parsePhoneNumber(input, regionCode) {
-  // A number copied from a contacts app carries invisible direction marks.
-  const text = input
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .trim()
-    .replace(/^tel:/i, "");
+  const text = normalizeInput(input).replace(/^tel:/i, "");
   if (text === "") return { error: "required" };
   if (/\p{L}/u.test(text)) return { error: "letters" };
 

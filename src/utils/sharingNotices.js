@@ -4,13 +4,15 @@ import { isLocationGranted } from "./locationPermission.js";
 export function getDisplayedSharingStatus({ sharingStatus, permission }, isSharingEnabled) {
   if (sharingStatus !== "off" && sharingStatus !== "paused") return sharingStatus;
   // iOS resets "Allow once" to undetermined, which stops sharing without a denial.
-  const hasLapsed = isSharingEnabled && permission?.status === "undetermined";
-  return permission?.status === "denied" || hasLapsed ? "permissionNeeded" : sharingStatus;
+  const hasPermissionExpired = isSharingEnabled && permission?.status === "undetermined";
+  return permission?.status === "denied" || hasPermissionExpired
+    ? "permissionNeeded"
+    : sharingStatus;
 }
 
 /** Returns the ids of the conditions that limit this device's sharing, most severe first. */
 export function getSharingNoticeIds(trackerState, { isSharingEnabled, isOnline }) {
-  const { permission, pendingWithdrawals, uploadProblem, sos } = trackerState;
+  const { permission, pendingWithdrawals, uploadError, sos } = trackerState;
   const status = getDisplayedSharingStatus(trackerState, isSharingEnabled);
   const isReporting = status === "active" || sos.status === "active";
   const hasPendingWithdrawal =
@@ -20,12 +22,14 @@ export function getSharingNoticeIds(trackerState, { isSharingEnabled, isOnline }
 
   const conditionsById = {
     withdrawalPending: hasPendingWithdrawal && !isOnline,
+    // iOS reports a denied permission while location services are off.
+    servicesOff:
+      (isReporting || status === "permissionNeeded") && permission?.areServicesEnabled === false,
     permissionNeeded: status === "permissionNeeded",
     interrupted: status === "off" && isSharingEnabled,
-    servicesOff: isReporting && permission?.areServicesEnabled === false,
-    wrongClock: isReporting && uploadProblem === "clock",
-    uploadRefused: isReporting && uploadProblem === "refused",
-    unreachable: isReporting && isOnline && uploadProblem === "offline",
+    wrongClock: isReporting && uploadError === "clock",
+    uploadRefused: isReporting && uploadError === "refused",
+    unreachable: isReporting && isOnline && uploadError === "offline",
     approximate: isReporting && isLocationGranted(permission) && !permission.isPrecise,
     whileInUse: isReporting && permission?.status === "whileInUse",
     otherDevice: status === "otherDevice",

@@ -21,7 +21,7 @@ export function createUserStorage(storage, uid) {
   return createJsonStorage(storage, `${USER_KEY_PREFIX}${uid}:`);
 }
 
-/** Returns JSON storage for values that outlast a sign-out. */
+/** Returns JSON storage for values that persist across a sign-out. */
 export function createDeviceStorage(storage) {
   return createJsonStorage(storage, "device:");
 }

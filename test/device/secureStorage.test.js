@@ -54,7 +54,7 @@ test("a shorter value leaves no chunk of the previous one", async () => {
   expect([...keychain.values()]).toEqual(["short"]);
 });
 
-test("of two concurrent writes, the second stands", async () => {
+test("of two concurrent writes, the second takes precedence", async () => {
   await Promise.all([storage.setItem(KEY, "y".repeat(2000)), storage.setItem(KEY, "second")]);
 
   expect(await storage.getItem(KEY)).toBe("second");

@@ -8,7 +8,7 @@ import { confirmAction } from "../../src/device/dialogs.js";
 import { playSelection } from "../../src/device/haptics.js";
 import { openLocationSettings, subscribeToUrls } from "../../src/device/links.js";
 import { openDirections, openSearch } from "../../src/device/mapsApp.js";
-import { shareJsonFile, shareText } from "../../src/device/shareSheet.js";
+import { deleteSharedFiles, shareJsonFile, shareText } from "../../src/device/shareSheet.js";
 import { composeMessage } from "../../src/device/sms.js";
 
 jest.mock("expo-haptics");
@@ -119,7 +119,16 @@ describe("share sheet", () => {
 
     await shareJsonFile("export.json", {});
 
-    expect(new File(Paths.cache, "export.json").exists).toBe(Platform.OS === "android");
+    expect(new File(Paths.cache, "shared", "export.json").exists).toBe(Platform.OS === "android");
+  });
+
+  test("deleteSharedFiles removes a remaining file", async () => {
+    shareAsync.mockResolvedValue();
+    await shareJsonFile("export.json", {});
+
+    await deleteSharedFiles();
+
+    expect(new File(Paths.cache, "shared", "export.json").exists).toBe(false);
   });
 });
 

@@ -32,7 +32,6 @@ beforeEach(async () => {
 // Gives Bob a document in every collection, and a mention in every kind of other people's data.
 beforeEach(async () => {
   const [dave, erin] = await createUsers("Dave", "Erin");
-  await getAuth().createUser({ uid: bob.uid });
   await watchPlace(alice, bob);
   await watchPlace(bob, carol, { placeId: "work", name: "Work", lat: 10, lng: 10 });
   await reportFix(bob, 500);
@@ -47,8 +46,6 @@ beforeEach(async () => {
     sosExcludedUserIds: [bob.uid],
   });
 });
-
-afterEach(() => getAuth().deleteUsers([bob.uid]));
 
 async function hasAuthUser({ uid }) {
   return (await getAuth().getUsers([{ uid }])).users.length === 1;

@@ -70,6 +70,14 @@ describe("leaving while the owner is excluded", () => {
     expect(await listAlertTypes(alice)).toEqual([]);
   });
 
+  test("gives no departure when no fix and no trigger falls within the exclusion", async () => {
+    await excludeAlice();
+    await includeAlice();
+    await deliverShareTrigger(bob);
+    await reportFix(bob, 900);
+    expect(await listAlertTypes(alice)).toEqual([]);
+  });
+
   test("gives no departure from a previous fix that the owner could not see", async () => {
     await excludeAlice();
     await deliverShareTrigger(bob);
@@ -96,6 +104,15 @@ test("leaving while paused gives no departure, even if the pause trigger is late
   await updateShare(bob, { state: "paused" });
   await seedDocuments({ [`locationFixes/${bob.uid}`]: null });
   await activateShare(bob);
+  await reportFix(bob, 900);
+  expect(await listAlertTypes(alice)).toEqual([]);
+});
+
+test("leaving while paused gives no departure if the first fix after it is imprecise", async () => {
+  await updateShare(bob, { state: "paused" });
+  await seedDocuments({ [`locationFixes/${bob.uid}`]: null });
+  await activateShare(bob);
+  await reportFix(bob, 900, { accuracyM: 500 });
   await reportFix(bob, 900);
   expect(await listAlertTypes(alice)).toEqual([]);
 });

@@ -170,3 +170,9 @@ test("an acknowledgement reaches the sender and that recipient's Connection", as
     { ownerId: alice.uid },
   ]);
 });
+
+test("the SOS device's fix replaces a newer fix of the reporting device", async () => {
+  await writeFix(bob, 0);
+  await startSos({ deviceId: "tablet", fix: createFix({ recordedAtMs: Date.now() - 2 * DAY_MS }) });
+  expect(await readFix()).toMatchObject({ deviceId: "tablet", lat: 52.52 });
+});

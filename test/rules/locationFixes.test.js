@@ -163,6 +163,21 @@ describe("writing a fix under an SOS while paused", () => {
   );
 });
 
+describe("the reporting device replacing a fix during another device's SOS", () => {
+  const storedFix = { ...STORED_FIX, deviceId: "tablet" };
+  const sos = { deviceId: "tablet" };
+  testRulePairs(
+    (scenario) => writeFix({ storedFix, sos, ...scenario }),
+    [
+      ["is allowed if no fix is stored", { storedFix: null }, {}],
+      ["is allowed for its own fix", { storedFix: STORED_FIX }, {}],
+      ["is allowed with no SosSession", { sos: null }, {}],
+      ["is allowed once the SOS has ended", { sos: { ...sos, active: false } }, {}],
+      ["is allowed for a third device's fix", { sos: { deviceId: "watch" } }, {}],
+    ],
+  );
+});
+
 describe("the fields of a first fix", () => {
   testRulePairs(
     (fix) => writeFix({ fix, storedFix: null }),

@@ -106,7 +106,7 @@ test("one fix among 50 members renders one pin and one row", async () => {
 });
 
 describe("camera", () => {
-  test("stays in place when a member moves", async () => {
+  test("is not refitted when a member moves", async () => {
     const app = await launchWithFix();
     fitCoordinates.mockClear();
     await setFixes(app, { mom: buildFix({ lat: 41 }) });

@@ -52,6 +52,20 @@ describe("place editor", () => {
     await emitEvent(screen.getByLabelText("Search an address"), "submitEditing");
   }
 
+  test("moves to the current location on request", async () => {
+    const app = await openEditor();
+    app.state.position = { lat: 41, lng: -74 };
+    await pressButton("Use my current location");
+    await savePlace();
+    expect(getSavedPlaces(app)).toMatchObject([{ lat: 41, lng: -74 }]);
+  });
+
+  test("describes a place with no address by its coordinates", async () => {
+    const app = await openEditor({ address: null });
+    await savePlace();
+    expect(getSavedPlaces(app)).toMatchObject([{ address: "40.00000, -75.00000" }]);
+  });
+
   test("defaults to the user's position, its address and 150 m", async () => {
     const app = await openEditor();
     await savePlace(" Mum's & Dad's ");
@@ -232,6 +246,13 @@ describe("Nearby", () => {
     await pressButton("Save as place");
     await pressButton("Save place");
     expect(backend.getRequests("savePlace")).toMatchObject([[{ name: "Oak Park", lat: 40.01 }]]);
+  });
+
+  test("opens directions to a point", async () => {
+    const app = await openNearby();
+    await pressButton("Oak Park");
+    await pressButton(/^Navigate/);
+    expect(app.getCalls("openDirections")).toMatchObject([[{ lat: 40.01 }]]);
   });
 
   test("cannot save a point at the limit of 20 places", async () => {

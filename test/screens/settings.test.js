@@ -204,7 +204,7 @@ describe("language", () => {
     expect(getButton("Deutsch")).toBeOnTheScreen();
   });
 
-  test("chosen on Welcome, offline too, outlasts a restart", async () => {
+  test("chosen on Welcome, offline too, persists across a restart", async () => {
     const app = await launchApp({ records: { user: null }, isOnline: false });
     await selectLanguage("Français");
     await relaunchApp(app, { records: { user: null } });

@@ -6,6 +6,7 @@ import { DAD, MOM, NOW_MS, buildProfile } from "../unit/state/records.js";
 import {
   advanceTime,
   getSwitch,
+  openTab,
   openVisibility,
   pressButton,
   resumeAppAfter,
@@ -215,6 +216,13 @@ describe("share prompt", () => {
     await pressButton(answer);
     expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
     expect(getShare(app).viewerIds).toEqual(expectedViewerIds);
+  });
+
+  test("also appears on the Invite screen", async () => {
+    await launchSharingApp({ records, viewerIds: ["mom"] });
+    await openTab("Circle");
+    await pressButton("Invite");
+    expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
   });
 });
 

@@ -42,6 +42,12 @@ describe("SOS button", () => {
     expect(isSosActive(app)).toBe(true);
   });
 
+  test("vibrates repeatedly during the hold", async () => {
+    const app = await openSos();
+    await holdButton(SECOND_MS);
+    expect(app.getCalls("playImpact")).toHaveLength(3);
+  });
+
   test("sends nothing after an early release", async () => {
     const app = await openSos();
     await holdButton(HOLD_DURATION_MS - 1);

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { doc, getDocFromServer, serverTimestamp, setDoc, updateDoc } from "firebase/firestore";
 import { createFunctions } from "../../functions/createFunctions.js";
@@ -28,6 +29,7 @@ export async function createUser(displayName = "Test User", language = "en") {
   const auth = { uid, token: { email: "user@example.com" } };
   const call = (functionName, data) => functions[functionName].run({ auth, data });
   const pushToken = `ios:${randomUUID()}`;
+  await getAuth().createUser({ uid });
   await call("createProfile", { displayName, language });
   await updateDocument(`users/${uid}`, { pushTokens: [pushToken] });
   return { uid, pushToken, call };

@@ -71,13 +71,13 @@ function createInitialState({ locationPermission, ...overrides }) {
 export function createFakeDevice({ storage = createFakeStorage(), ...overrides } = {}) {
   const state = createInitialState(overrides);
   const calls = [];
-  const foreground = createEmitter();
-  const connectivity = createEmitter();
-  const positions = createEmitter();
-  const watchErrors = createEmitter();
-  const tokens = createEmitter();
-  const taps = createEmitter();
-  const urls = createEmitter();
+  const foregroundEmitter = createEmitter();
+  const connectivityEmitter = createEmitter();
+  const positionEmitter = createEmitter();
+  const watchErrorEmitter = createEmitter();
+  const tokenEmitter = createEmitter();
+  const tapEmitter = createEmitter();
+  const urlEmitter = createEmitter();
 
   function recordCalls(name, getResult = () => undefined) {
     return async (...args) => {
@@ -106,7 +106,10 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
     }),
     getLastKnownPosition: async () => state.lastKnownPosition,
     async watchPosition(onPosition, onError) {
-      const removers = [positions.addListener(onPosition), watchErrors.addListener(onError)];
+      const removers = [
+        positionEmitter.addListener(onPosition),
+        watchErrorEmitter.addListener(onError),
+      ];
       return () => removers.forEach((removeListener) => removeListener());
     },
     startBackgroundUpdates: recordCalls("startBackgroundUpdates", (mode, notificationText) => {
@@ -118,14 +121,14 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
   const controls = {
     state,
     getCalls: (name) => calls.filter((call) => call.name === name).map(({ args }) => args),
-    isWatchingPosition: positions.hasListeners,
+    isWatchingPosition: positionEmitter.hasListeners,
     setOnline(isOnline) {
       state.isOnline = isOnline;
-      connectivity.emitEvent(isOnline);
+      connectivityEmitter.emitEvent(isOnline);
     },
     setForeground(isForeground) {
       state.isForeground = isForeground;
-      foreground.emitEvent(isForeground);
+      foregroundEmitter.emitEvent(isForeground);
     },
     setLocationPermission(changes) {
       state.locationPermission = { ...state.locationPermission, ...changes };
@@ -133,12 +136,12 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
     /** Moves the device and calls the foreground watch, if there is one. */
     emitPosition({ lat, lng, accuracyM = 10, recordedAtMs = Date.now() }) {
       state.position = { lat, lng, accuracyM };
-      positions.emitEvent({ ...state.position, recordedAtMs });
+      positionEmitter.emitEvent({ ...state.position, recordedAtMs });
     },
-    emitWatchError: watchErrors.emitEvent,
-    emitPushToken: tokens.emitEvent,
-    emitPushTap: taps.emitEvent,
-    emitUrl: urls.emitEvent,
+    emitWatchError: watchErrorEmitter.emitEvent,
+    emitPushToken: tokenEmitter.emitEvent,
+    emitPushTap: tapEmitter.emitEvent,
+    emitUrl: urlEmitter.emitEvent,
   };
 
   return {
@@ -148,11 +151,11 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
     random: { createId: () => randomUUID() },
     appState: {
       isForeground: () => state.isForeground,
-      subscribeToForeground: foreground.addListener,
+      subscribeToForeground: foregroundEmitter.addListener,
     },
     network: {
       getIsOnline: async () => state.isOnline,
-      subscribeToConnectivity: connectivity.addListener,
+      subscribeToConnectivity: connectivityEmitter.addListener,
     },
     battery: { getBatteryStatus: async () => state.batteryStatus },
     geocoder: {
@@ -164,8 +167,8 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
       requestPermission: () => requestPermission("pushPermission", "granted"),
       configureNotifications: recordCalls("configureNotifications"),
       register: recordCalls("register", () => state.pushToken),
-      subscribeToTokenChanges: tokens.addListener,
-      subscribeToTaps: taps.addListener,
+      subscribeToTokenChanges: tokenEmitter.addListener,
+      subscribeToTaps: tapEmitter.addListener,
       dismissNotifications: recordCalls("dismissNotifications"),
     },
     camera: {
@@ -174,7 +177,7 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
     },
     links: {
       getInitialUrl: async () => state.initialUrl,
-      subscribeToUrls: urls.addListener,
+      subscribeToUrls: urlEmitter.addListener,
       openUrl: recordCalls("openUrl"),
       openLocationSettings: recordCalls("openLocationSettings"),
       openSystemSettings: recordCalls("openSystemSettings"),
@@ -185,6 +188,7 @@ export function createFakeDevice({ storage = createFakeStorage(), ...overrides }
     },
     shareSheet: {
       shareText: recordCalls("shareText", () => state.shareResult),
+      deleteSharedFiles: recordCalls("deleteSharedFiles"),
       shareJsonFile: recordCalls("shareJsonFile"),
     },
     sms: { composeMessage: recordCalls("composeMessage", () => state.smsResult) },

@@ -78,7 +78,7 @@ export const location = {
   },
 };
 
-/** Plays the OS's part: calls `handlePositions` while any background updates are started. */
+/** Simulates the OS: calls `handlePositions` while any background updates are started. */
 export function runBackgroundLocationTask(handlePositions) {
   subscribeToPositions((position) => {
     if (phoneStore.getState().backgroundModes.length > 0) handlePositions([position]);

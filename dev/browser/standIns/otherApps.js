@@ -34,6 +34,7 @@ export const shareSheet = {
     appendSystemLog({ type: "shareText", message });
     return showSystemDialog({ title: "Share", message, buttons: SEND_BUTTONS });
   },
+  async deleteSharedFiles() {},
   async shareJsonFile(fileName, value) {
     appendSystemLog({ type: "shareFile", fileName, value });
     await showSystemDialog({ title: "Share", message: fileName, buttons: SEND_BUTTONS });

@@ -13,7 +13,7 @@ import { useAppStore } from "../../hooks/useRuntime.js";
 import { useTheme } from "../../hooks/useTheme.js";
 import { radius } from "../../theme/layout.js";
 import { joinDetails } from "../../utils/joinDetails.js";
-import { getMemberName, isSosActive } from "../../utils/members.js";
+import { getMemberName, isMemberSosActive } from "../../utils/members.js";
 
 const ICON_PROPS_BY_TYPE = {
   arrive: { icon: MapPinCheckIcon, tone: "success" },
@@ -28,7 +28,7 @@ export default function AlertRow({ event, connection, onPress }) {
   const { colors } = useTheme();
   const { formatTime } = useFormatters();
   const isOngoing = useAppStore(
-    ({ nowMs }) => isSosActive(connection, nowMs) && connection.memberSosId === event.sosId,
+    ({ nowMs }) => isMemberSosActive(connection, nowMs) && connection.memberSosId === event.sosId,
   );
   const sosState =
     event.type === "sos" && (isOngoing ? t("alerts.sosOngoing") : t("alerts.sosEnded"));

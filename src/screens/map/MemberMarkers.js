@@ -2,7 +2,7 @@ import { useShallow } from "zustand/react/shallow";
 import { useAcceptedConnections } from "../../hooks/useMembers.js";
 import { useNowMs } from "../../hooks/useRuntime.js";
 import { useSessionStore } from "../../hooks/useSession.js";
-import { isSosActive } from "../../utils/members.js";
+import { isMemberSosActive } from "../../utils/members.js";
 import { groupOverlappingPins } from "../../utils/pinGroups.js";
 import GroupMarker from "./GroupMarker.js";
 import MemberMarker from "./MemberMarker.js";
@@ -17,7 +17,7 @@ export default function MemberMarkers({
   const nowMs = useNowMs();
   const connections = useAcceptedConnections();
   const groupableIds = connections
-    .filter((connection) => !isSosActive(connection, nowMs))
+    .filter((connection) => !isMemberSosActive(connection, nowMs))
     .map((connection) => connection.memberId);
 
   // As strings, the groups compare equal until a fix changes who shares a pin.

@@ -8,7 +8,7 @@ import { useSession, useSessionStore } from "../../hooks/useSession.js";
 import { spacing } from "../../theme/layout.js";
 import { padToMinimumRadius } from "../../utils/mapBounds.js";
 
-const MIN_VISIBLE_RADIUS_M = 200;
+const MIN_VISIBLE_RADIUS_M = 160;
 const HORIZONTAL_PADDING = 80;
 const MIN_VIEWPORT_HEIGHT = 80;
 

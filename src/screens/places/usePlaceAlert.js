@@ -1,10 +1,11 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { useSessionStore } from "../../hooks/useSession.js";
 import { getErrorMessage } from "../../i18n/errorMessages.js";
 import { setPlaceAlert } from "../../services/placeService.js";
 import { assertOnline } from "../../state/appStore.js";
+import { createSerialQueue } from "../../utils/serialQueue.js";
 import { showErrorToast } from "../../utils/toasts.js";
 
 const NO_ALERT = { onArrive: false, onLeave: false };
@@ -22,7 +23,7 @@ export function usePlaceAlert(placeId, memberId) {
       NO_ALERT,
   );
   const [draft, setDraft] = useState(null);
-  const lastRequestRef = useRef(Promise.resolve());
+  const [requestQueue] = useState(createSerialQueue);
 
   const matchesSavedAlert = (alert) =>
     alert.onArrive === savedAlert.onArrive && alert.onLeave === savedAlert.onLeave;
@@ -45,7 +46,7 @@ export function usePlaceAlert(placeId, memberId) {
     const { onArrive, onLeave } = draft ?? savedAlert;
     const nextDraft = { onArrive, onLeave, [direction]: isEnabled };
     setDraft(nextDraft);
-    lastRequestRef.current = lastRequestRef.current.then(() => saveDraft(nextDraft));
+    requestQueue.enqueueTask(() => saveDraft(nextDraft));
   }
 
   return [draft ?? savedAlert, setDirection];

@@ -11,6 +11,7 @@ import { useFormRequest } from "../../hooks/useFormRequest.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { signOutUser } from "../../services/authService.js";
 import { deleteUserAccount } from "../../services/profileService.js";
+import { normalizeInput } from "../../utils/normalizeInput.js";
 import { showToast } from "../../utils/toasts.js";
 
 const CONFIRMATION_WORD = "DELETE";
@@ -28,7 +29,7 @@ export default function AccountDeletionScreen() {
   });
 
   function validateConfirmation(text) {
-    const isMatch = text.normalize("NFKC").trim().toUpperCase() === CONFIRMATION_WORD;
+    const isMatch = normalizeInput(text).toUpperCase() === CONFIRMATION_WORD;
     return isMatch || t("deletion.mismatch", { word: CONFIRMATION_WORD });
   }
 

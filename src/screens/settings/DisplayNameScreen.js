@@ -12,6 +12,7 @@ export default function DisplayNameScreen() {
   return (
     <NameForm
       label={t("auth.name")}
+      isLabelHidden
       hint={t("auth.nameHint")}
       autoComplete="name"
       initialName={displayName}

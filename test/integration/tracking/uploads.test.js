@@ -44,7 +44,7 @@ test("an unavailable battery status is omitted", async () => {
 test("a correct clock is not reported as wrong", async () => {
   await phone.moveTo(0);
 
-  expect(phone.tracker.store.getState().uploadProblem).toBeNull();
+  expect(phone.tracker.store.getState().uploadError).toBeNull();
 });
 
 test("acceptance check 11: after moving offline, only the newest fix is uploaded", async () => {

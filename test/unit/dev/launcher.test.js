@@ -56,7 +56,7 @@ test("a server that exits before it is ready returns its output", async () => {
   expect(await server.exited).toBe("invalid configuration\n");
 });
 
-test("a ready server exits on stop with no held-back output", async () => {
+test("a ready server exits on stop with no buffered output", async () => {
   const server = startNodeScript("console.log('ready'); setInterval(() => {}, 1000)");
   await server.ready;
   expect(await server.stop()).toBe("");

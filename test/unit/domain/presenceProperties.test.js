@@ -61,7 +61,7 @@ function assertProperty(arbitrary, predicate) {
 }
 
 describe("fixes in order", () => {
-  test("give alternating arrivals and departures, unless a deferred alert was overtaken", () => {
+  test("give alternating arrivals and departures, unless a deferred alert was superseded", () => {
     assertProperty(orderedWrites, (writes) => {
       const { alerts } = deliverWrites(writes);
       const repeats = alerts.filter((alert, index) => alert.type === alerts[index - 1]?.type);
@@ -74,9 +74,9 @@ describe("fixes in order", () => {
 
   test("never end on an arrival once the member has stayed away", () => {
     assertProperty(stepsArbitrary, (steps) => {
-      const stayAway = { minuteCount: 10, distanceM: 900, accuracyM: 10 };
+      const outsideStep = { minuteCount: 10, distanceM: 900, accuracyM: 10 };
       const { alerts } = deliverWrites(
-        buildWrites([...steps, { ...stayAway, minuteCount: 1 }, stayAway]),
+        buildWrites([...steps, { ...outsideStep, minuteCount: 1 }, outsideStep]),
       );
       expect(alerts.at(-1)?.type).not.toBe("arrive");
     });

@@ -1,6 +1,7 @@
 import { advanceTime, resetEnvironment, startPhone, startSharingPhone } from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { activateShare } from "../../../src/services/shareService.js";
+import { UID } from "./fakeServer.js";
 import { createPosition, START_MS } from "./testPositions.js";
 
 let server;
@@ -30,7 +31,7 @@ describe("a remote write", () => {
     await phone.moveTo(500);
 
     expect(phone.getBackgroundModes()).toEqual([]);
-    expect(phone.getStore()).toMatchObject({ sharingStatus: "paused", uploadProblem: null });
+    expect(phone.getStore()).toMatchObject({ sharingStatus: "paused", uploadError: null });
   });
 });
 
@@ -189,4 +190,23 @@ test("an activation whose response is lost is paused again", async () => {
   await advanceTime();
 
   expect(server.share.state).toBe("paused");
+});
+
+test("a pause erases the stored copy of the last uploaded position", async () => {
+  const phone = await startSharingPhone();
+
+  await phone.tracker.pauseSharing();
+
+  const storedUploads = await phone.device.storage.getItem(`user:${UID}:trackerUploads`);
+  expect(JSON.parse(storedUploads)).toMatchObject({ lastUpload: null, queuedPosition: null });
+});
+
+test("setShareExpiry does not restart an expired Share", async () => {
+  const expiresAtMs = START_MS + MINUTE_MS;
+  const phone = await startSharingPhone({ expiresAtMs });
+  await advanceTime(MINUTE_MS);
+
+  await phone.tracker.setShareExpiry(null);
+
+  expect(server.share.expiresAtMs).toBe(expiresAtMs);
 });

@@ -36,12 +36,11 @@ function createRequestHandlers(server) {
     fetchServerTimeMs: getNowMs,
     fetchShare: () => server.share,
     fetchSosSession: () => server.sosSession,
-    activateShare: (uid, { deviceId, viewerIds, sosExcludedUserIds = [], expiresAtMs }) =>
+    activateShare: (uid, { deviceId, viewerIds, expiresAtMs }) =>
       updateShare({
         state: "active",
         reportingDeviceId: deviceId,
         viewerIds,
-        sosExcludedUserIds,
         expiresAtMs,
       }),
     pauseShare: () => updateShare({ state: "paused" }),

@@ -34,7 +34,7 @@ describe("sending", () => {
     });
   });
 
-  test("an accepted SOS shows as sent although the following read fails", async () => {
+  test("an accepted SOS shows as sent although the following read stalls", async () => {
     const phone = await startPhone();
     fetchSosSession.mockReturnValue(new Promise(() => {}));
 
@@ -103,6 +103,7 @@ describe("sending", () => {
     await advanceTime(1000);
 
     const [firstId, secondId] = startSos.mock.calls.map(([, { sosId }]) => sosId);
+    expect(startSos).toHaveBeenCalledTimes(2);
     expect(secondId).toBe(firstId);
   });
 
@@ -142,7 +143,8 @@ describe("while active", () => {
   });
 
   test("fixes do not reveal it to a viewer who is not a recipient", async () => {
-    await sendSos(await startSharingPhone({ sosExcludedUserIds: ["dad"] }));
+    server.updateShare({ sosExcludedUserIds: ["dad"] });
+    await sendSos(await startSharingPhone());
 
     await advanceTime(15_000);
 

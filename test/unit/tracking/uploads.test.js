@@ -97,7 +97,7 @@ describe("cadence", () => {
     expect(uploadFix).toHaveBeenCalledTimes(1);
   });
 
-  test("a failing battery read does not hold back the fix", async () => {
+  test("a failing battery read does not block the fix", async () => {
     const phone = await startSharingPhone();
     jest
       .spyOn(phone.device.battery, "getBatteryStatus")
@@ -136,7 +136,7 @@ describe("offline", () => {
   test("the store reports the problem", async () => {
     const phone = await moveWhileOffline();
 
-    expect(phone.getStore()).toMatchObject({ uploadProblem: "offline", lastUploadAtMs: START_MS });
+    expect(phone.getStore()).toMatchObject({ uploadError: "offline", lastUploadAtMs: START_MS });
   });
 
   test("reconnecting uploads only the newest position, at once", async () => {
@@ -173,8 +173,8 @@ describe("a refused upload", () => {
 
   test("stays reported through its retries, so the app shows one toast", async () => {
     const phone = await startSharingPhone();
-    const problems = new Set([phone.getStore().uploadProblem]);
-    phone.tracker.store.subscribe(({ uploadProblem }) => problems.add(uploadProblem));
+    const problems = new Set([phone.getStore().uploadError]);
+    phone.tracker.store.subscribe(({ uploadError }) => problems.add(uploadError));
 
     await advanceTime(10 * MINUTE_MS);
 
@@ -197,7 +197,7 @@ describe("a refused upload", () => {
     server.isRefusingFixes = false;
     await advanceTime(1000);
 
-    expect(phone.getStore()).toMatchObject({ uploadProblem: null, lastUploadAtMs: Date.now() });
+    expect(phone.getStore()).toMatchObject({ uploadError: null, lastUploadAtMs: Date.now() });
   });
 });
 
@@ -210,7 +210,7 @@ describe("a wrong clock", () => {
 
     const phone = await startSharingPhone();
 
-    expect(phone.getStore().uploadProblem).toBe("clock");
+    expect(phone.getStore().uploadError).toBe("clock");
   });
 
   test("stops blocking uploads once it is set back", async () => {
@@ -222,7 +222,7 @@ describe("a wrong clock", () => {
     await phone.moveTo(0);
 
     expect(server.fixes).toHaveLength(1);
-    expect(phone.getStore().uploadProblem).toBeNull();
+    expect(phone.getStore().uploadError).toBeNull();
   });
 
   test("a position recorded next year does not hide the next one", async () => {

@@ -122,7 +122,7 @@ describe("switching a viewer off", () => {
   });
 });
 
-describe("the user's last choice stands", () => {
+describe("the user's last choice takes precedence", () => {
   async function failWithdrawal(submitWithdrawal) {
     server.isReachable = false;
     await submitWithdrawal();

@@ -13,7 +13,7 @@ describe("getMemberStatus", () => {
     ["a fix exactly 30 minutes old", "sharing", SHARING, createFix(30 * MINUTE_MS)],
     ["a fix older than 30 minutes", "stale", SHARING, createFix(30 * MINUTE_MS + 1)],
     ["no fix", "locating", SHARING, undefined],
-    ["a paused member with a leftover fix", "paused", PAUSED, createFix(0)],
+    ["a paused member with a cached fix", "paused", PAUSED, createFix(0)],
     ["a pending connection", "paused", { ...SHARING, status: "pending" }, createFix(0)],
     ["an SOS just before endsAt", "sos", { ...PAUSED, memberSosEndsAtMs: NOW_MS + 1 }, undefined],
     ["an SOS at endsAt", "paused", { ...PAUSED, memberSosEndsAtMs: NOW_MS }, createFix(0)],
