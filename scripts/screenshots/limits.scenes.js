@@ -8,7 +8,8 @@ import { connectUsers, createTestUser } from "../../test/support/emulator.js";
 import { captureRefusal, test } from "./fixtures.js";
 
 const CENTER = DEMO_PLACES.school.coordinate;
-const GIVEN_NAMES = ["Alexandria-Josephine", "Ben", "Chloé", "Dev", "Emi", "Farid", "Gia", "Hugo"];
+const GIVEN_NAMES = `Alexandria-Josephine Ben Chloé Dev Emi Farid Gia Hugo Ines Jon Kai Lena Milo
+  Nia Omar Pia Quinn Rosa Sven Tara Uma Vik Wen Ximena Yara Zoe`.split(/\s+/);
 const FAMILY_NAMES = ["Whitfield", "Okafor", "Tanaka", "Silva", "Novak", "Kim", "Rossi"];
 
 async function addSharingMember(viewer, memberIndex, coordinate) {

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInHours } from "date-fns/differenceInHours";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
+const MAX_SHORT_LIST_LENGTH = 6;
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 
@@ -32,6 +33,14 @@ export function createFormatters(t, language, locale) {
     t(`units.${unit}`, { value: numberFormat.format(value < 10 ? value : Math.round(value)) });
   const formatMeters = (lengthM) => formatUnit("meters", lengthM);
   const formatTime = (timeMs) => timeFormat.format(timeMs);
+
+  const formatList = (items) => items.join(t("common.listSeparator"));
+
+  function formatShortList(items) {
+    if (items.length <= MAX_SHORT_LIST_LENGTH) return formatList(items);
+    const shownItems = items.slice(0, MAX_SHORT_LIST_LENGTH - 1);
+    return formatList([...shownItems, `+${items.length - shownItems.length}`]);
+  }
 
   function formatDistance(distanceM) {
     if (usesMiles) {
@@ -75,7 +84,8 @@ export function createFormatters(t, language, locale) {
     formatExpiry,
     formatMeters,
     formatTime,
-    formatList: (items) => items.join(t("common.listSeparator")),
+    formatList,
+    formatShortList,
     // Maps apps accept only a decimal point, whatever the language.
     formatCoordinate: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
   };

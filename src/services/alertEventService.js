@@ -9,7 +9,7 @@ import {
   startAfter,
   where,
 } from "firebase/firestore";
-import { doc, writeBatch } from "firebase/firestore/lite";
+import * as lite from "firebase/firestore/lite";
 import { withTimeout } from "../utils/withTimeout.js";
 import { REQUEST_TIMEOUT_MS } from "./requests.js";
 import { subscribeToQuery, toRecord } from "./snapshots.js";
@@ -26,11 +26,6 @@ function buildEventQuery(firebase, uid, ...constraints) {
   return query(events, where("recipientId", "==", uid), ...constraints);
 }
 
-async function fetchEvents(eventQuery) {
-  const snapshot = await withTimeout(getDocsFromServer(eventQuery), REQUEST_TIMEOUT_MS);
-  return snapshot.docs.map(toRecord);
-}
-
 export function subscribeToNewestEvents(firebase, uid, onChange, onError) {
   const eventQuery = buildEventQuery(firebase, uid, ...NEWEST_FIRST, limit(EVENT_PAGE_SIZE));
   return subscribeToQuery(eventQuery, onChange, onError);
@@ -42,23 +37,31 @@ export function subscribeToUnreadCount(firebase, uid, onChange, onError) {
   return subscribeToQuery(eventQuery, (events) => onChange(events.length), onError);
 }
 
-export function fetchEventsAfter(firebase, uid, lastEvent) {
+export async function fetchEventsAfter(firebase, uid, lastEvent) {
   const cursor = startAfter(Timestamp.fromMillis(lastEvent.occurredAtMs), lastEvent.id);
-  return fetchEvents(
-    buildEventQuery(firebase, uid, ...NEWEST_FIRST, cursor, limit(EVENT_PAGE_SIZE)),
-  );
+  const pageQuery = buildEventQuery(firebase, uid, ...NEWEST_FIRST, cursor, limit(EVENT_PAGE_SIZE));
+  const { docs } = await withTimeout(getDocsFromServer(pageQuery), REQUEST_TIMEOUT_MS);
+  return docs.map(toRecord);
 }
 
 export async function markEventsRead(firebase, events) {
   for (let startIndex = 0; startIndex < events.length; startIndex += MAX_BATCH_SIZE) {
-    const batch = writeBatch(firebase.liteFirestore);
+    const batch = lite.writeBatch(firebase.liteFirestore);
     for (const event of events.slice(startIndex, startIndex + MAX_BATCH_SIZE)) {
-      batch.update(doc(firebase.liteFirestore, "alertEvents", event.id), { read: true });
+      batch.update(lite.doc(firebase.liteFirestore, "alertEvents", event.id), { read: true });
     }
     await withTimeout(batch.commit(), REQUEST_TIMEOUT_MS);
   }
 }
 
+// The full SDK would cache these events as unread, and the unread-count listener would then fetch
+// each of them again before it reports 0.
 export async function markAllEventsRead(firebase, uid) {
-  await markEventsRead(firebase, await fetchEvents(buildEventQuery(firebase, uid, UNREAD)));
+  const unreadQuery = lite.query(
+    lite.collection(firebase.liteFirestore, "alertEvents"),
+    lite.where("recipientId", "==", uid),
+    lite.where("read", "==", false),
+  );
+  const { docs } = await withTimeout(lite.getDocs(unreadQuery), REQUEST_TIMEOUT_MS);
+  await markEventsRead(firebase, docs);
 }

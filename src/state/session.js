@@ -24,6 +24,8 @@ const SLICE_SUBSCRIPTIONS = {
 };
 
 function attachListeners(runtime, user, store) {
+  // All listeners share one stream. These go first, so that pins do not wait for long lists.
+  const stopWatchingFixes = watchVisibleFixes(runtime, store);
   const sliceUnsubscribeFunctions = Object.entries(SLICE_SUBSCRIPTIONS).map(
     ([sliceName, subscribeToSlice]) =>
       subscribeToSlice(
@@ -33,11 +35,7 @@ function attachListeners(runtime, user, store) {
         (error) => setLoadError(store, sliceName, error),
       ),
   );
-  return [
-    ...sliceUnsubscribeFunctions,
-    watchProfile(runtime, user, store),
-    watchVisibleFixes(runtime, store),
-  ];
+  return [...sliceUnsubscribeFunctions, watchProfile(runtime, user, store), stopWatchingFixes];
 }
 
 /** Loads the stored data of `user`, and keeps it current while the app is in the foreground. */

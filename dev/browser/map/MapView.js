@@ -86,6 +86,8 @@ export default function MapView({
 
   useImperativeHandle(ref, () => ({
     fitCoordinates(coordinates, { edgePadding, isAnimated }) {
+      // MapLibre notices only after a delay that a hidden screen has become visible again.
+      map.resize();
       const bounds = new LngLatBounds();
       for (const { lat, lng } of coordinates) bounds.extend([lng, lat]);
       map.fitBounds(bounds, {

@@ -45,7 +45,7 @@ export default function GroupMarker({ connections, onPress }) {
       <Pin name={name}>
         <AvatarStack
           connections={connections}
-          size={44}
+          size={connections.length === 2 ? 42 : 34}
           borderColor={colors.onFill}
           getFillColor={(connection) =>
             staleConnections.includes(connection) ? colors.staleFill : undefined

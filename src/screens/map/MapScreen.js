@@ -7,6 +7,7 @@ import IconButton from "../../components/IconButton.js";
 import { LocateFixedIcon, XIcon } from "../../components/icons.js";
 import { useConnection } from "../../hooks/useMembers.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
+import { useSessionStore } from "../../hooks/useSession.js";
 import { CONTROL_HEIGHT, TAB_BAR_HEIGHT, spacing } from "../../theme/layout.js";
 import LiveMap from "./LiveMap.js";
 import MapNotices from "./MapNotices.js";
@@ -16,6 +17,7 @@ import MemberListSheet from "./MemberListSheet.js";
 
 const MAX_LIST_HEIGHT = 248;
 const MAX_DETAIL_HEIGHT = 480;
+const DETAIL_HEIGHT_WITHOUT_FIX = 340;
 
 /** The route parameter `memberId` selects the member whose detail sheet is open. */
 export default function MapScreen({ navigation, route }) {
@@ -25,6 +27,7 @@ export default function MapScreen({ navigation, route }) {
   const frame = useSafeAreaFrame();
   const selectedId = route.params?.memberId;
   const selectedConnection = useConnection(selectedId);
+  const hasSelectedFix = useSessionStore(({ fixes }) => selectedId in fixes);
   // The members of the shared pin that the user tapped. The list then shows only them.
   const [groupIds, setGroupIds] = useState(null);
   const [recenterCount, setRecenterCount] = useState(0);
@@ -48,7 +51,10 @@ export default function MapScreen({ navigation, route }) {
   const overlayTop = insets.top + spacing.sm;
   const tabBarHeight = TAB_BAR_HEIGHT + insets.bottom;
   const listHeight = Math.min(MAX_LIST_HEIGHT, Math.round(frame.height * 0.32));
-  const detailHeight = Math.min(MAX_DETAIL_HEIGHT, Math.round(frame.height * 0.6));
+  const detailHeight = Math.min(
+    hasSelectedFix ? MAX_DETAIL_HEIGHT : DETAIL_HEIGHT_WITHOUT_FIX,
+    Math.round(frame.height * 0.6),
+  );
   const bottomInset = selectedId ? detailHeight : listHeight + tabBarHeight;
 
   return (

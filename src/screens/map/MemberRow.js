@@ -23,7 +23,11 @@ function MemberRow({ connection, shouldShowAddress, onSelect }) {
     const age = formatAge(fix.recordedAtMs, nowMs);
     if (status === "stale") return t("member.lastSeen", { age });
     const location = place ? t("member.atPlace", { place: place.name }) : address;
-    return joinDetails(status === "sos" && t("member.status.sos"), location, age);
+    return joinDetails(
+      (status === "sos" || !location) && t(`member.status.${status}`),
+      location,
+      age,
+    );
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
@@ -23,6 +23,7 @@ export function useMapCamera(
   const { tracker } = useRuntime();
   const { store } = useSession();
   const frame = useSafeAreaFrame();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   // A count, because Android recreates the map when the color scheme changes.
@@ -36,6 +37,7 @@ export function useMapCamera(
   );
 
   const fitCamera = useEffectEvent(() => {
+    if (readyCount === 0 || !isFocused || isUserControlledRef.current) return;
     const { fixes } = store.getState();
     const targetIds = selectedId ? [selectedId] : groupIds;
     const targets = targetIds?.map((id) => fixes[id]) ?? [
@@ -59,7 +61,7 @@ export function useMapCamera(
   }, [readyCount, selectedId, groupIds, recenterCount]);
 
   useEffect(() => {
-    if (readyCount > 0 && isFocused && !isUserControlledRef.current) fitCamera();
+    fitCamera();
   }, [
     readyCount,
     isFocused,
@@ -70,6 +72,12 @@ export function useMapCamera(
     fitTrigger,
     hasOwnPosition,
   ]);
+
+  // The screen gains focus before a screen above it has closed, while the native map is detached.
+  useEffect(
+    () => navigation.getParent().addListener("transitionEnd", () => fitCamera()),
+    [navigation],
+  );
 
   return {
     handleMapReady: () => setReadyCount((count) => count + 1),

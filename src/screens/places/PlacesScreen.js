@@ -25,7 +25,7 @@ export default function PlacesScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatMeters } = useFormatters();
   const places = [...useRecords("places")].sort((first, second) =>
-    first.name.localeCompare(second.name),
+    first.name.localeCompare(second.name, undefined, { numeric: true }),
   );
   const placeAlerts = useRecords("placeAlerts");
   const isAtLimit = places.length >= MAX_PLACES;

@@ -18,7 +18,7 @@ import ViewerRow from "./ViewerRow.js";
 
 export default function VisibilityScreen({ navigation }) {
   const { t } = useTranslation();
-  const { formatList, formatTime } = useFormatters();
+  const { formatShortList, formatTime } = useFormatters();
   const { isSharing } = useSharing();
   const connections = useAcceptedConnections();
   const sosRecipients = useSosRecipients();
@@ -68,7 +68,7 @@ export default function VisibilityScreen({ navigation }) {
                 tone="danger"
                 title={t("sos.recipients.title")}
                 subtitle={
-                  formatList(sosRecipients.map(getShortMemberName)) || t("sos.recipients.none")
+                  formatShortList(sosRecipients.map(getShortMemberName)) || t("sos.recipients.none")
                 }
                 hasChevron
                 onPress={() => navigation.navigate("SosRecipients")}

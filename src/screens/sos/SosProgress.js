@@ -21,7 +21,7 @@ import SosLocationNotice from "./SosLocationNotice.js";
 export default function SosProgress() {
   const { t } = useTranslation();
   const { tracker } = useRuntime();
-  const { formatList } = useFormatters();
+  const { formatShortList } = useFormatters();
   const confirmAction = useConfirmation();
   const connections = useAcceptedConnections();
   const { status, recipientIds, acknowledgedByIds } = useTrackerStore((state) => state.sos);
@@ -29,7 +29,7 @@ export default function SosProgress() {
   useAnnouncement(summary.title);
 
   const formatNames = (memberIds) =>
-    formatList(
+    formatShortList(
       connections.filter(({ memberId }) => memberIds.includes(memberId)).map(getShortMemberName),
     );
   const acknowledgedNames = formatNames(acknowledgedByIds);

@@ -21,7 +21,7 @@ export default function SosTrigger({ onHoldChange }) {
   const { colors } = useTheme();
   const { tracker } = useRuntime();
   const navigation = useNavigation();
-  const { formatList } = useFormatters();
+  const { formatShortList } = useFormatters();
   const hasConnections = useAcceptedConnections().length > 0;
   const recipients = useSosRecipients();
   const openRecipients = () => navigation.navigate("SosRecipients");
@@ -55,7 +55,7 @@ export default function SosTrigger({ onHoldChange }) {
         <ListRow
           leading={<AvatarStack connections={recipients} size={36} borderColor={colors.card} />}
           title={t("sos.recipients.count", { count: recipients.length })}
-          subtitle={formatList(recipients.map(getShortMemberName))}
+          subtitle={formatShortList(recipients.map(getShortMemberName))}
           hasChevron
           onPress={openRecipients}
         />
