@@ -13,14 +13,18 @@ function listPlaces(owner) {
 }
 
 test("a long press adds a place at the pressed point", async ({ openApp, alice }) => {
-  const phone = await openApp(alice);
+  const phone = await openApp(alice, { hasStreets: true });
   await phone.openTab("Places");
   await phone.pressButton("Add place");
-  await expect(phone.findField("Place name")).toBeVisible();
+  const addressHint = phone.findText(/^Near /);
+  await expect(addressHint).toContainText("Clayton St");
   await phone.waitForMap();
 
   // The editor opens centered on the phone's position; this point is north-west of the center.
-  await phone.longPressMap({ x: 60, y: 160 });
+  await phone.page.mouse.move(60, 160);
+  await phone.page.mouse.down();
+  await expect(addressHint).not.toContainText("Clayton St");
+  await phone.page.mouse.up();
   await savePlaceAs(phone, "Mum's & Dad's");
 
   await phone.goBack();

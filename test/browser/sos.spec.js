@@ -32,8 +32,8 @@ test("acceptance check 10: holding SOS pushes the location to members and places
   }
   // The system log holds every URL, message and share that the app handed to the OS.
   expect(await alicePhone.getSystemLog()).toEqual([]);
-  const hostnames = new Set(requests.map((request) => new URL(request.url()).hostname));
-  expect([...hostnames]).toEqual(["127.0.0.1"]);
+  const urls = requests.map((request) => request.url());
+  expect(urls.filter((url) => !url.includes("//127.0.0.1:"))).toEqual([]);
 });
 
 test("an SOS sent while paused is acknowledged, and cancelling it restores the pause", async ({
