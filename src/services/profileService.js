@@ -1,12 +1,16 @@
 import { doc } from "firebase/firestore";
 import { getInitials } from "../../functions/domain/text.js";
-import { callFunction, updateDocument } from "./requests.js";
+import { callFunction, fetchDocument, updateDocument } from "./requests.js";
 import { subscribeToDocument } from "./snapshots.js";
 
 const DELETION_TIMEOUT_MS = 120_000;
 
 export function subscribeToProfile(firebase, uid, onChange, onError) {
   return subscribeToDocument(doc(firebase.firestore, "users", uid), onChange, onError);
+}
+
+export function fetchProfile(firebase, uid) {
+  return fetchDocument(firebase, `users/${uid}`);
 }
 
 export function createProfile(firebase, { displayName, language }) {

@@ -1,6 +1,6 @@
 import { MAX_PERSON_NAME_LENGTH } from "../../functions/domain/limits.js";
 import { signOutUser, verifySignIn } from "../services/authService.js";
-import { createProfile, subscribeToProfile } from "../services/profileService.js";
+import { createProfile, fetchProfile, subscribeToProfile } from "../services/profileService.js";
 import { isPermissionDenied } from "../utils/errors.js";
 import { logError } from "../utils/logError.js";
 import { applyLanguage } from "./language.js";
@@ -17,6 +17,9 @@ export function watchProfile(runtime, user, store) {
     const displayName = appStore.getState().pendingDisplayName ?? emailName;
     try {
       await createProfile(firebase, { displayName, language: i18n.language });
+      // No screen opens without the profile, so it is read now rather than left to the listener.
+      const profile = await fetchProfile(firebase, user.uid);
+      if (!store.getState().profile) setSlice(store, "profile", profile);
     } catch (error) {
       if (error.code === "functions/unauthenticated") await signOutUser(firebase);
       else setLoadError(store, "profile", error);

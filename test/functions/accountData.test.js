@@ -27,6 +27,8 @@ let alice, bob, carol;
 
 beforeEach(async () => {
   [alice, bob, carol] = await createFamily();
+  // createFamily restores only documents, and an earlier test may have deleted the Auth user.
+  if (!(await hasAuthUser(bob))) await getAuth().createUser({ uid: bob.uid });
 });
 
 // Gives Bob a document in every collection, and a mention in every kind of other people's data.

@@ -110,6 +110,7 @@ export function installFakeBackend(initialRecords) {
   services.createProfile.mockImplementation(async (firebase, fields) =>
     store.setState({ profile: buildProfile(fields) }),
   );
+  services.fetchProfile.mockImplementation(async () => store.getState().profile);
   services.createPlaceId.mockImplementation(() => randomUUID());
   services.previewInvite.mockResolvedValue({ inviterId: "kim", inviterDisplayName: "Kim Lee" });
 
