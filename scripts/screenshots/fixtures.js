@@ -3,6 +3,7 @@ import path from "node:path";
 import { closeDemoFamily, seedDemoFamily } from "../../dev/demo/seedDemoFamily.js";
 import { isRightToLeftLanguage, resolveLanguage } from "../../functions/domain/languages.js";
 import { createI18n } from "../../src/i18n/createI18n.js";
+import { updateLanguage } from "../../src/services/profileService.js";
 import { test as browserTest, expect } from "../../test/browser/support/fixtures.js";
 import { createTestUser } from "../../test/support/emulator.js";
 
@@ -71,6 +72,7 @@ export const test = browserTest.extend({
     const language = resolveLanguage([locale]);
     const { t } = createI18n(language);
     await provideFixture(async ({ phoneState, ...options } = {}) => {
+      if (options.user) await updateLanguage(options.user.firebase, options.user.uid, language);
       const phone = await openPhone({
         ...options,
         colorScheme,
@@ -81,6 +83,7 @@ export const test = browserTest.extend({
       });
       const scene = {
         ...phone,
+        language,
         t,
         ...createSceneControls(phone, t, path.join(OUTPUT_DIRECTORY, project.name)),
       };

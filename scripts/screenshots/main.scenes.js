@@ -1,18 +1,21 @@
 import { DEMO_PLACES } from "../../dev/demo/geography.js";
 import { uploadDemoFix } from "../../dev/demo/seedDemoFamily.js";
+import { updateLanguage } from "../../src/services/profileService.js";
 import { test } from "./fixtures.js";
 
-test("first launch @main", async ({ openScene, family }) => {
+test("first launch @main", async ({ openScene, newUser }) => {
   const scene = await openScene();
+  await updateLanguage(newUser.firebase, newUser.uid, scene.language);
   await scene.waitForText("welcome.consent.title");
   await scene.captureScreen("welcome");
   await scene.pressButton("auth.createAccount");
   await scene.captureScreen("create-account");
   await scene.goBack();
   await scene.pressButton("auth.signIn");
-  await scene.fillField("auth.email", family.noor.email);
-  await scene.fillField("auth.password", family.noor.password);
+  await scene.fillField("auth.email", "noor@example.com");
+  await scene.fillField("auth.password", newUser.password);
   await scene.captureScreen("sign-in");
+  await scene.fillField("auth.email", newUser.email);
   await scene.pressButton("auth.signIn");
   await scene.waitForText("primer.title");
   await scene.captureScreen("primer");

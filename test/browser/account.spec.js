@@ -148,7 +148,7 @@ test("the export hands the user's data to the share sheet as JSON", async ({
   expect(JSON.stringify(value)).not.toContain(bob.email);
 });
 
-test("signing out erases the device's data, pauses its sharing and drops its push token", async ({
+test("signing out leaves no link between the device and the account", async ({
   openApp,
   alice,
   bob,

@@ -4,11 +4,13 @@ import { connectUsers } from "../support/emulator.js";
 import { expect, test } from "./support/appFixtures.js";
 import {
   HOME,
+  listRecords,
   offsetFromHome,
   readFix,
   reportFix,
   saveHome,
   shareFromNodeClient,
+  watchHome,
 } from "./support/serverState.js";
 
 /** Returns the distance from HOME of each fix that `requests` sent to Firestore, in order. */
@@ -42,6 +44,24 @@ test("acceptance check 11: only the newest offline fix is uploaded on reconnect"
   await phone.moveAfterThrottle(offsetFromHome(900));
   await expect.poll(() => readFix(bob)).toMatchObject(offsetFromHome(900));
   await expect.poll(() => listUploadDistancesM(requests)).toEqual([0, 600, 900]);
+});
+
+test("passing through a place while offline gives no event", async ({ openApp, alice, bob }) => {
+  await watchHome(alice, bob);
+  const position = { ...offsetFromHome(900), accuracyM: 10 };
+  const phone = await openApp(bob, { phoneState: { position } });
+  await phone.startSharing();
+  await expect.poll(() => readFix(bob)).toMatchObject(position);
+
+  await phone.setOnline(false);
+  for (const distanceM of [500, 50, 600]) await phone.moveAfterThrottle(offsetFromHome(distanceM));
+  // The low-battery event shows that the trigger has processed the uploaded fix.
+  await phone.setBattery(5);
+  await phone.setOnline(true);
+
+  const listEventTypes = async () =>
+    (await listRecords("alertEvents", "recipientId", alice.uid)).map(({ type }) => type).sort();
+  await expect.poll(listEventTypes).toEqual(["accepted", "lowBattery"]);
 });
 
 test("an offline cold start shows the last-known people and places", async ({

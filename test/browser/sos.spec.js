@@ -36,20 +36,26 @@ test("acceptance check 10: holding SOS pushes the location to members and places
   expect(urls.filter((url) => !url.includes("//127.0.0.1:"))).toEqual([]);
 });
 
-test("an SOS sent while paused is acknowledged, and cancelling it restores the pause", async ({
-  openApp,
-  alice,
-  bob,
-}) => {
+async function sendSosWhilePaused(openApp, alice, bob) {
   await pauseShare(alice.firebase, alice.uid);
   const bobPhone = await openApp(bob);
   const alicePhone = await openApp(alice);
   await alicePhone.pressButton("SOS");
   await alicePhone.holdSosButton();
   await expect(bobPhone.findPin(alice)).toBeVisible();
+  return { alicePhone, bobPhone };
+}
+
+test("the sender sees who has acknowledged the SOS", async ({ openApp, alice, bob }) => {
+  const { alicePhone, bobPhone } = await sendSosWhilePaused(openApp, alice, bob);
 
   await bobPhone.pressButton("I’ve seen this");
   await expect(alicePhone.findText("Seen by Bob")).toBeVisible();
+});
+
+test("cancelling an SOS sent while paused restores the pause", async ({ openApp, alice, bob }) => {
+  const { alicePhone, bobPhone } = await sendSosWhilePaused(openApp, alice, bob);
+
   await alicePhone.pressButton("Cancel SOS");
   await alicePhone.answerDialog("Cancel SOS");
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Image, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import logoImage from "../../../assets/logo.png";
 import AppText from "../../components/AppText.js";
 import Button from "../../components/Button.js";
@@ -19,11 +19,13 @@ import { MIN_TOUCH_SIZE, floatingShadow, spacing } from "../../theme/layout.js";
 import FeatureList from "./FeatureList.js";
 import WelcomeIllustration from "./WelcomeIllustration.js";
 
+const MIN_LARGE_HEADLINE_WIDTH = 370;
 const FEATURE_ICONS = { consent: UserCheckIcon, pause: PauseIcon, history: ShieldCheckIcon };
 
 export default function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useSafeAreaFrame().width < MIN_LARGE_HEADLINE_WIDTH;
   const isOnline = useIsOnline();
   const hasPendingInvite = useAppStore((state) => state.pendingInviteCode !== null);
 
@@ -57,7 +59,7 @@ export default function WelcomeScreen({ navigation }) {
             <Image source={logoImage} style={styles.logo} />
             <AppText variant="title">{t("common.appName")}</AppText>
           </View>
-          <AppText role="heading" variant="largeTitle">
+          <AppText role="heading" variant={isNarrow ? "title" : "largeTitle"}>
             {t("welcome.headline")}
           </AppText>
           <FeatureList keyPrefix="welcome" iconsByKey={FEATURE_ICONS} />

@@ -37,20 +37,22 @@ export default function MemberDetail({ connection, onRemoved }) {
       <View style={styles.header}>
         <MemberAvatar connection={connection} size={56} />
         <View style={styles.texts}>
-          <AppText role="heading" variant="title">
-            {name}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText role="heading" variant="title" style={styles.name}>
+              {name}
+            </AppText>
+            <View
+              style={[
+                styles.badge,
+                { backgroundColor: colors[BADGE_COLOR_NAMES[status] ?? "divider"] },
+              ]}
+            >
+              <MemberStatusText status={status} isCentered />
+            </View>
+          </View>
           <AppText variant="secondary" color="secondaryText" selectable>
             {getLocationText()}
           </AppText>
-        </View>
-        <View
-          style={[
-            styles.badge,
-            { backgroundColor: colors[BADGE_COLOR_NAMES[status] ?? "divider"] },
-          ]}
-        >
-          <MemberStatusText status={status} isCentered />
         </View>
       </View>
       {status === "sos" && <ReceivedSosCard connection={connection} hasMapButton={false} />}
@@ -66,9 +68,16 @@ export default function MemberDetail({ connection, onRemoved }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.xs },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+  name: { maxWidth: "100%" },
   badge: {
-    maxWidth: "32%",
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.input,

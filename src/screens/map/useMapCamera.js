@@ -10,7 +10,7 @@ import { padToMinimumRadius } from "../../utils/mapBounds.js";
 
 const MIN_VISIBLE_RADIUS_M = 160;
 const HORIZONTAL_PADDING = 80;
-const MIN_VIEWPORT_HEIGHT = 80;
+const MIN_VIEWPORT_HEIGHT = 40;
 
 /**
  * Fits the camera to the selected member, the selected group, or everyone. After the user touches

@@ -24,6 +24,7 @@ import { PRESET_ICONS } from "./placeIcons.js";
 import { usePlaceSubmission } from "./usePlaceSubmission.js";
 
 const RADIUS_STEP_M = 50;
+const PANEL_PADDING = 20;
 
 export default function PlaceForm({ form, savedPlaceId }) {
   const { t } = useTranslation();
@@ -70,7 +71,13 @@ export default function PlaceForm({ form, savedPlaceId }) {
           characterLimit={MAX_PLACE_NAME_LENGTH}
           autoComplete="off"
         />
-        <View style={styles.presets}>
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.presetScroller}
+          contentContainerStyle={styles.presets}
+        >
           {Object.entries(PRESET_ICONS).map(([key, icon]) => {
             const label = t(`placeEditor.preset.${key}`);
             return (
@@ -84,7 +91,7 @@ export default function PlaceForm({ form, savedPlaceId }) {
               />
             );
           })}
-        </View>
+        </ScrollView>
         <View>
           <View style={styles.radiusLabels}>
             <AppText variant="rowTitle">{t("placeEditor.radius")}</AppText>
@@ -123,13 +130,14 @@ const styles = StyleSheet.create({
   panel: {
     ...floatingShadow,
     flexShrink: 1,
-    paddingTop: 20,
+    paddingTop: PANEL_PADDING,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  fields: { gap: spacing.md, paddingHorizontal: 20 },
-  presets: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  fields: { gap: spacing.md, paddingHorizontal: PANEL_PADDING },
+  presetScroller: { marginHorizontal: -PANEL_PADDING },
+  presets: { gap: spacing.sm, paddingHorizontal: PANEL_PADDING },
   radiusLabels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
   slider: { height: MIN_TOUCH_SIZE },
-  footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: PANEL_PADDING, paddingTop: spacing.sm },
 });

@@ -9,20 +9,6 @@ export { expect };
 export const EMPTY_MAP_TEXT = "No one is sharing yet — invite someone";
 export const EMPTY_CIRCLE_TEXT = "No one in your circle yet";
 
-// Chromium spends over a second of CPU on the address bar's popups of each new window. This flag
-// replaces Playwright's own, so it repeats the features that affect input and network discovery.
-const DISABLED_FEATURES = [
-  "WebUIOmniboxPopup",
-  "WebUIOmniboxAimPopup",
-  "AvoidUnnecessaryBeforeUnloadCheckSync",
-  "DestroyProfileOnBrowserClose",
-  "MediaRouter",
-  "NetworkTimeServiceQuerying",
-  "OptimizationHints",
-  "PaintHolding",
-  "PreconnectToSearch",
-];
-
 function createUserFixture(displayName) {
   return async ({}, provideFixture) => {
     await provideFixture({ ...(await createTestUser({ displayName })), displayName });
@@ -36,11 +22,6 @@ async function waitForPushRegistration(user, phone) {
 }
 
 export const test = phoneTest.extend({
-  async launchOptions({ launchOptions }, provideFixture) {
-    const args = [...launchOptions.args, `--disable-features=${DISABLED_FEATURES.join()}`];
-    await provideFixture({ ...launchOptions, args });
-  },
-
   alice: createUserFixture("Alice"),
   bob: createUserFixture("Bob"),
   carol: createUserFixture("Carol"),

@@ -2,6 +2,20 @@ import which from "which";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+// Chromium spends over a second of CPU on the address bar's popups of each new window. This flag
+// replaces Playwright's own, so it repeats the features that affect input and network discovery.
+const DISABLED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -18,6 +32,7 @@ export function getLaunchOptions() {
     args: [
       "--disable-background-networking",
       "--disable-component-update",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--disable-quic",
       "--disable-sync",
       "--no-proxy-server",

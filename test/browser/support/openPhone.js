@@ -11,7 +11,6 @@ const GRANTED_PERMISSIONS = {
   notificationPermission: "granted",
   cameraPermission: "granted",
 };
-const LONG_PRESS_DURATION_MS = 700;
 
 // Runs in the page. Only the first load writes, so that a reload keeps the phone's state.
 function storeInitialState(state) {
@@ -33,7 +32,7 @@ function createPhoneControls(page) {
     getState,
     setState,
     setPosition: ({ lat, lng, accuracyM = 10 }) => setState({ position: { lat, lng, accuracyM } }),
-    setBattery: (batteryPct, { isCharging = false } = {}) => setState({ batteryPct, isCharging }),
+    setBattery: (batteryPct) => setState({ batteryPct }),
     setOnline: (isOnline) => setState({ isOnline }),
     setForeground: (isForeground) => setState({ isForeground }),
     changeSystemSettings: (changes) =>
@@ -48,7 +47,6 @@ function createPhoneControls(page) {
     getSystemLog: async () => (await getState()).systemLog,
     systemDialog,
     answerDialog: (name) => systemDialog.getByRole("button", { name, exact: true }).click(),
-    longPressMap: (position) => visibleMap.click({ position, delay: LONG_PRESS_DURATION_MS }),
     waitForMap: () => visibleMap.and(page.locator('[aria-busy="false"]')).waitFor(),
     async restartApp(changes = {}) {
       await setState(changes);
