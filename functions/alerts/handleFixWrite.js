@@ -21,28 +21,38 @@ function pairFixes(previousFix, fix) {
   return { fix, previousFix: previousFix?.deviceId === fix.deviceId ? previousFix : null };
 }
 
-/** Writes an AlertEvent for each viewer that each of `alerts` concerns, and returns the records. */
-async function addEventsForViewers(transaction, memberId, share, alerts) {
-  const candidates = alerts
+function hasAcceptedConnection(connections, ownerId) {
+  return connections.some((record) => record?.ownerId === ownerId && record.status === "accepted");
+}
+
+/** Returns an event for each viewer that each of `alerts` concerns. */
+function buildViewerEvents(memberId, share, alerts) {
+  return alerts
     .flatMap(({ ownerId, ...alert }) => {
       const recipientIds = ownerId ? [ownerId] : [...new Set(share.viewerIds)];
       return recipientIds.map((recipientId) => ({ ...alert, memberId, recipientId }));
     })
     .filter(({ recipientId }) => isShareViewer(recipientId, share, Date.now()));
-  const connections = await readRecords(
-    transaction,
-    candidates.map(({ recipientId }) => getConnectionReference(recipientId, memberId)),
-  );
-  return candidates
-    .filter((candidate, index) => connections[index]?.status === "accepted")
-    .map((candidate) => addAlertEvent(transaction, candidate));
 }
 
-async function applyFix(transaction, memberId, fixPair) {
-  const references = ["presence", "shares", "locationFixes"].map((name) =>
-    getReference(name, memberId),
-  );
-  const [presenceSnapshot, shareSnapshot, fixSnapshot] = await transaction.getAll(...references);
+/** Writes and returns the `events` whose recipient has an accepted Connection to the member. */
+async function addConnectedEvents(transaction, events, knownConnections) {
+  const unreadReferences = events
+    .filter(({ recipientId }) => !hasAcceptedConnection(knownConnections, recipientId))
+    .map(({ recipientId, memberId }) => getConnectionReference(recipientId, memberId));
+  const connections = [...knownConnections, ...(await readRecords(transaction, unreadReferences))];
+  return events
+    .filter(({ recipientId }) => hasAcceptedConnection(connections, recipientId))
+    .map((event) => addAlertEvent(transaction, event));
+}
+
+/** The Connections of `expectedOwnerIds` are part of the first read, which saves a round trip. */
+async function applyFix(transaction, memberId, fixPair, expectedOwnerIds) {
+  const [presenceSnapshot, shareSnapshot, fixSnapshot, ...connectionSnapshots] =
+    await transaction.getAll(
+      ...["presence", "shares", "locationFixes"].map((name) => getReference(name, memberId)),
+      ...expectedOwnerIds.map((ownerId) => getConnectionReference(ownerId, memberId)),
+    );
   const share = decodeWithWriteTime(shareSnapshot);
   if (!share) return [];
 
@@ -65,7 +75,11 @@ async function applyFix(transaction, memberId, fixPair) {
     alerts.push(...result.alerts);
   }
 
-  const alertEvents = await addEventsForViewers(transaction, memberId, share, alerts);
+  const alertEvents = await addConnectedEvents(
+    transaction,
+    buildViewerEvents(memberId, share, alerts),
+    connectionSnapshots.map(decodeSnapshot),
+  );
   if (!isDeepStrictEqual(presence, storedPresence)) {
     transaction.set(presenceSnapshot.ref, encodeRecord(presence));
   }
@@ -83,10 +97,12 @@ export async function handleFixWrite(pushGateway, { before, after }) {
 
   // This dry run assumes an unchanged Share; the transaction repeats it with the real one.
   const presence = decodeSnapshot(await getReference("presence", memberId).get()) ?? EMPTY_PRESENCE;
-  if (evaluateFix(presence, { ...fixPair, shareWrittenAtMs: 0 }).presence === presence) return;
+  const dryRun = evaluateFix(presence, { ...fixPair, shareWrittenAtMs: 0 });
+  if (dryRun.presence === presence) return;
 
+  const expectedOwnerIds = dryRun.alerts.flatMap(({ ownerId }) => ownerId ?? []);
   const alertEvents = await runTransaction((transaction) =>
-    applyFix(transaction, memberId, fixPair),
+    applyFix(transaction, memberId, fixPair, expectedOwnerIds),
   );
   await sendPushes(pushGateway, alertEvents);
 }
