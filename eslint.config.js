@@ -64,6 +64,8 @@ export default defineConfig([
   },
   // Playwright requires a fixture's first parameter to be an object pattern, even an empty one.
   { files: ["scripts/screenshots/**", "test/browser/**"], rules: { "no-empty-pattern": "off" } },
+  // Deployment uploads only functions/, so it must declare each package that it imports.
+  { files: ["functions/**"], rules: { "import/no-extraneous-dependencies": "error" } },
   { files: ["test/**"], languageOptions: { globals: globals.jest } },
   {
     files: ["src/**"],

@@ -20,8 +20,8 @@ export default defineConfig({
   testMatch: "**/*.spec.js",
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // The emulators and software WebGL already occupy two cores.
-  workers: 1,
+  // Each worker needs two cores, for the emulators and software WebGL.
+  workers: "50%",
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: "list",

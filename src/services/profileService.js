@@ -26,14 +26,6 @@ export function updateLanguage(firebase, uid, language) {
   return updateDocument(firebase, `users/${uid}`, { language });
 }
 
-export function registerPushToken(firebase, token) {
-  return callFunction(firebase, "registerPushToken", { token });
-}
-
-export function unregisterPushToken(firebase, token) {
-  return callFunction(firebase, "unregisterPushToken", { token });
-}
-
 export function exportUserData(firebase) {
   return callFunction(firebase, "exportUserData");
 }

@@ -1,4 +1,4 @@
-import { registerPushToken, unregisterPushToken } from "../services/profileService.js";
+import { registerPushToken, unregisterPushToken } from "../services/pushTokenService.js";
 
 /** Ends what the user's other devices do for the account: reporting location, and push. */
 export async function disconnectOtherDevices({ firebase, tracker }, store) {

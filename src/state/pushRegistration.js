@@ -1,5 +1,5 @@
 import { verifySignIn } from "../services/authService.js";
-import { registerPushToken, unregisterPushToken } from "../services/profileService.js";
+import { registerPushToken, unregisterPushToken } from "../services/pushTokenService.js";
 
 /** Android needs its channels before it can ask for the permission or issue a token. */
 function configureNotifications({ device, i18n }) {

@@ -1,4 +1,4 @@
-import { installFakeServer, UID } from "../unit/tracking/fakeServer.js";
+import { installFakeServer, UID } from "../support/fakeServer.js";
 import { createLocationObject, mockLocationPermission } from "./locationMocks.js";
 import { resetNativeStorage } from "./nativeStorageMocks.js";
 import { BatteryState, getPowerStateAsync } from "expo-battery";

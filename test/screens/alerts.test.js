@@ -8,7 +8,7 @@ import {
   buildError,
   buildEvent,
   buildList,
-} from "../unit/state/records.js";
+} from "../support/records.js";
 import { advanceTime, emitEvent, getButton, pressButton } from "./support/actions.js";
 import { launchApp } from "./support/launchApp.js";
 

@@ -11,7 +11,7 @@ import {
   buildFix,
   buildInvite,
   buildPlace,
-} from "../unit/state/records.js";
+} from "../support/records.js";
 import {
   getButton,
   openVisibility,

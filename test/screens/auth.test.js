@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { buildError, buildProfile } from "../unit/state/records.js";
+import { buildError, buildProfile } from "../support/records.js";
 import { enterText, getButton, getSwitch, pressButton, runAction } from "./support/actions.js";
 import { launchApp } from "./support/launchApp.js";
 

@@ -10,7 +10,7 @@ import {
   buildFix,
   buildInvite,
   buildRefusal,
-} from "../unit/state/records.js";
+} from "../support/records.js";
 import {
   enterText,
   getButton,

@@ -5,7 +5,7 @@ import {
   buildConnection,
   buildError,
   buildRefusal,
-} from "../unit/state/records.js";
+} from "../support/records.js";
 import { getButton, getSwitch, openTab, pressButton, runAction } from "./support/actions.js";
 import { INVITE_LINK, launchApp, relaunchApp } from "./support/launchApp.js";
 

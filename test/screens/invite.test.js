@@ -6,7 +6,7 @@ import {
   buildError,
   buildInvite,
   buildList,
-} from "../unit/state/records.js";
+} from "../support/records.js";
 import {
   emitEvent,
   enterText,

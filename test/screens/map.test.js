@@ -13,7 +13,7 @@ import {
   buildFix,
   buildList,
   buildPlace,
-} from "../unit/state/records.js";
+} from "../support/records.js";
 import {
   advanceTime,
   emitEvent,

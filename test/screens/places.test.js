@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { buildError, buildList, buildPlace, buildRefusal } from "../unit/state/records.js";
+import { buildError, buildList, buildPlace, buildRefusal } from "../support/records.js";
 import {
   emitEvent,
   enterText,

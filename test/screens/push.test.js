@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { USER, buildError, buildProfile } from "../unit/state/records.js";
+import { USER, buildError, buildProfile } from "../support/records.js";
 import { openTab, pressButton, queryButton, resumeAppAfter, runAction } from "./support/actions.js";
 import { launchApp } from "./support/launchApp.js";
 

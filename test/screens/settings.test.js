@@ -1,12 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import arabicStrings from "../../src/i18n/locales/ar.json";
-import {
-  INVITE_CODE,
-  USER,
-  buildError,
-  buildProfile,
-  buildRefusal,
-} from "../unit/state/records.js";
+import { INVITE_CODE, USER, buildError, buildProfile, buildRefusal } from "../support/records.js";
 import {
   enterText,
   getButton,

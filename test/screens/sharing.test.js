@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 import { HOUR_MS, MINUTE_MS } from "../../functions/domain/time.js";
 import { uploadFix } from "../../src/services/fixService.js";
-import { DAD, MOM, NOW_MS, buildProfile } from "../unit/state/records.js";
+import { DAD, MOM, NOW_MS, buildProfile } from "../support/records.js";
 import {
   advanceTime,
   getSwitch,

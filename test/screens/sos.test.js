@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { MINUTE_MS, SECOND_MS } from "../../functions/domain/time.js";
 import { startSos } from "../../src/services/sosService.js";
-import { MOM_WITH_SOS, NOW_MS, buildError, buildFix, buildRefusal } from "../unit/state/records.js";
+import { MOM_WITH_SOS, NOW_MS, buildError, buildFix, buildRefusal } from "../support/records.js";
 import {
   advanceTime,
   emitEvent,

@@ -6,7 +6,8 @@ import { useRuntime } from "../../hooks/useRuntime.js";
 import { useSession } from "../../hooks/useSession.js";
 import { signOutUser } from "../../services/authService.js";
 import { regenerateInviteCode } from "../../services/inviteService.js";
-import { exportUserData, unregisterPushToken } from "../../services/profileService.js";
+import { exportUserData } from "../../services/profileService.js";
+import { unregisterPushToken } from "../../services/pushTokenService.js";
 import { showToast } from "../../utils/toasts.js";
 
 const EXPORT_FILE_NAME = "porchlight-data.json";

@@ -12,7 +12,7 @@ import {
   waitUntil,
 } from "../../support/emulator.js";
 import { createFakeDevice } from "../../support/fakeDevice.js";
-import { createPosition } from "../../unit/tracking/testPositions.js";
+import { createPosition } from "../../support/testPositions.js";
 import { LOOPBACK_HOST, startFaultProxy } from "./faultProxy.js";
 
 const phones = [];

@@ -1,5 +1,5 @@
 import { setLogLevel } from "firebase/firestore/lite";
-import { getDistancesFromHomeM } from "../../unit/tracking/testPositions.js";
+import { getDistancesFromHomeM } from "../../support/testPositions.js";
 import {
   createConnectedUsers,
   disposePhones,

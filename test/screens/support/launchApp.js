@@ -5,8 +5,8 @@ import * as backButton from "../../../src/device/backButton.js";
 import { createUserStorage } from "../../../src/utils/userStorage.js";
 import { createFakeDevice } from "../../support/fakeDevice.js";
 import { createFakePlacesIndex } from "../../support/fakePlacesIndex.js";
-import { installFakeBackend } from "../../unit/state/fakeBackend.js";
-import { INVITE_CODE, NOW_MS, USER } from "../../unit/state/records.js";
+import { installFakeBackend } from "../../support/fakeBackend.js";
+import { INVITE_CODE, NOW_MS, USER } from "../../support/records.js";
 import { advanceTime, runAction } from "./actions.js";
 import { fakeViews } from "./fakeViews.js";
 

@@ -1,6 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 import { format } from "node:util";
-import "../../unit/state/fakeBackend.js";
+import "../../support/fakeBackend.js";
 
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,

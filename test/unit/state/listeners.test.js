@@ -9,7 +9,7 @@ import {
   buildError,
   buildFix,
   buildList,
-} from "./records.js";
+} from "../../support/records.js";
 
 const FIX = buildFix();
 const DENIED_FIXES = { mom: buildError("permission-denied") };

@@ -1,5 +1,5 @@
 import { advanceTime, startAppState } from "./stateFixture.js";
-import { buildProfile } from "./records.js";
+import { buildProfile } from "../../support/records.js";
 
 const PUSH_TOKEN = "ios:phone";
 const PROFILE = buildProfile({ pushTokens: [PUSH_TOKEN] });

@@ -1,8 +1,8 @@
-import { installFakeBackend } from "./fakeBackend.js";
+import { installFakeBackend } from "../../support/fakeBackend.js";
 import { createRuntime } from "../../../src/createRuntime.js";
 import { startAppLifecycle } from "../../../src/state/appLifecycle.js";
 import { createFakeDevice } from "../../support/fakeDevice.js";
-import { NOW_MS } from "./records.js";
+import { NOW_MS } from "../../support/records.js";
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 

@@ -9,7 +9,7 @@ import {
   buildFix,
   buildPlace,
   buildProfile,
-} from "./records.js";
+} from "../../support/records.js";
 
 const STORED_RECORDS = {
   profile: buildProfile(),

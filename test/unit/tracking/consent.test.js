@@ -1,8 +1,8 @@
 import { advanceTime, resetEnvironment, startPhone, startSharingPhone } from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { activateShare } from "../../../src/services/shareService.js";
-import { UID } from "./fakeServer.js";
-import { createPosition, START_MS } from "./testPositions.js";
+import { UID } from "../../support/fakeServer.js";
+import { createPosition, START_MS } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {

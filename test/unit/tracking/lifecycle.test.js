@@ -8,8 +8,8 @@ import {
 } from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { clearUserStorage } from "../../../src/utils/userStorage.js";
-import { UID } from "./fakeServer.js";
-import { createPosition, getDistancesFromHomeM } from "./testPositions.js";
+import { UID } from "../../support/fakeServer.js";
+import { createPosition, getDistancesFromHomeM } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {

@@ -8,7 +8,7 @@ import {
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { pauseShare } from "../../../src/services/shareService.js";
 import { fetchSosSession, startSos } from "../../../src/services/sosService.js";
-import { createPosition, START_MS } from "./testPositions.js";
+import { createPosition, START_MS } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {

@@ -1,7 +1,7 @@
-import { installFakeServer, UID } from "./fakeServer.js";
+import { installFakeServer, UID } from "../../support/fakeServer.js";
 import { createTracker } from "../../../src/tracking/createTracker.js";
 import { createFakeDevice, createFakeStorage } from "../../support/fakeDevice.js";
-import { createPosition, START_MS } from "./testPositions.js";
+import { createPosition, START_MS } from "../../support/testPositions.js";
 
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { planUpload } from "../../../src/tracking/uploadPolicy.js";
-import { createPosition, START_MS } from "./testPositions.js";
+import { createPosition, START_MS } from "../../support/testPositions.js";
 
 const lastUpload = { position: createPosition(0, START_MS), sentAtMs: START_MS };
 

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { getDistanceM } from "../../../functions/domain/geometry.js";
 import { planUpload } from "../../../src/tracking/uploadPolicy.js";
-import { createPosition, START_MS } from "./testPositions.js";
+import { createPosition, START_MS } from "../../support/testPositions.js";
 
 /** Callbacks `{ nowMs, position }`. A delivery delay reorders the positions' recording times. */
 const callbacksArbitrary = fc

@@ -7,7 +7,7 @@ import {
 } from "./trackerFixture.js";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { uploadFix } from "../../../src/services/fixService.js";
-import { createPosition, getDistancesFromHomeM, START_MS } from "./testPositions.js";
+import { createPosition, getDistancesFromHomeM, START_MS } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {

@@ -6,7 +6,7 @@ import {
   startSharingPhone,
 } from "./trackerFixture.js";
 import { MINUTE_MS } from "../../../functions/domain/time.js";
-import { createPosition } from "./testPositions.js";
+import { createPosition } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {

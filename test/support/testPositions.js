@@ -1,4 +1,4 @@
-import { getDistanceM, offsetCoordinate } from "../../../functions/domain/geometry.js";
+import { getDistanceM, offsetCoordinate } from "../../functions/domain/geometry.js";
 
 export const START_MS = Date.UTC(2027, 0, 8, 12);
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../functions/domain/time.js";
 
 /** Noon in the local time zone, so that displayed times and days are the same on every machine. */
 export const NOW_MS = new Date(2027, 0, 8, 12).getTime();

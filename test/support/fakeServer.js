@@ -2,20 +2,20 @@
  * Replaces the tracker's services with an in-memory server, so that tests can use fake timers.
  * test/integration/tracking runs the real services against the rules.
  */
-import { isShareActive, isSosActive } from "../../../functions/domain/visibility.js";
-import { SOS_DURATION_MS } from "../../../functions/domain/limits.js";
-import * as authStateService from "../../../src/services/authStateService.js";
-import * as fixService from "../../../src/services/fixService.js";
-import * as shareService from "../../../src/services/shareService.js";
-import * as sosService from "../../../src/services/sosService.js";
-import { createCodedError } from "../../../src/utils/errors.js";
-import { isFutureTime } from "../../../src/tracking/positions.js";
+import { isShareActive, isSosActive } from "../../functions/domain/visibility.js";
+import { SOS_DURATION_MS } from "../../functions/domain/limits.js";
+import * as authStateService from "../../src/services/authStateService.js";
+import * as fixService from "../../src/services/fixService.js";
+import * as shareService from "../../src/services/shareService.js";
+import * as sosService from "../../src/services/sosService.js";
+import { createCodedError } from "../../src/utils/errors.js";
+import { isFutureTime } from "../../src/tracking/positions.js";
 
-jest.mock("../../../src/services/authStateService.js");
-jest.mock("../../../src/services/fixService.js");
-jest.mock("../../../src/services/shareService.js");
-jest.mock("../../../src/services/sosService.js");
-jest.mock("../../../src/utils/logError.js");
+jest.mock("../../src/services/authStateService.js");
+jest.mock("../../src/services/fixService.js");
+jest.mock("../../src/services/shareService.js");
+jest.mock("../../src/services/sosService.js");
+jest.mock("../../src/utils/logError.js");
 
 export const UID = "sam";
 

@@ -1,25 +1,27 @@
 /** Replaces every service module. Import this before any module that imports a service. */
 import { randomUUID } from "node:crypto";
 import { createStore } from "zustand/vanilla";
-import { installFakeServer } from "../tracking/fakeServer.js";
-import * as alertEventService from "../../../src/services/alertEventService.js";
-import * as authService from "../../../src/services/authService.js";
-import * as connectionService from "../../../src/services/connectionService.js";
-import { subscribeToFix } from "../../../src/services/fixService.js";
-import * as inviteService from "../../../src/services/inviteService.js";
-import * as networkService from "../../../src/services/networkService.js";
-import * as placeService from "../../../src/services/placeService.js";
-import * as profileService from "../../../src/services/profileService.js";
-import { acknowledgeSos } from "../../../src/services/sosService.js";
+import { installFakeServer } from "./fakeServer.js";
+import * as alertEventService from "../../src/services/alertEventService.js";
+import * as authService from "../../src/services/authService.js";
+import * as connectionService from "../../src/services/connectionService.js";
+import { subscribeToFix } from "../../src/services/fixService.js";
+import * as inviteService from "../../src/services/inviteService.js";
+import * as networkService from "../../src/services/networkService.js";
+import * as placeService from "../../src/services/placeService.js";
+import * as profileService from "../../src/services/profileService.js";
+import * as pushTokenService from "../../src/services/pushTokenService.js";
+import { acknowledgeSos } from "../../src/services/sosService.js";
 import { DAD, MOM, USER, buildInvite, buildProfile } from "./records.js";
 
-jest.mock("../../../src/services/alertEventService.js");
-jest.mock("../../../src/services/authService.js");
-jest.mock("../../../src/services/connectionService.js");
-jest.mock("../../../src/services/inviteService.js");
-jest.mock("../../../src/services/networkService.js");
-jest.mock("../../../src/services/placeService.js");
-jest.mock("../../../src/services/profileService.js");
+jest.mock("../../src/services/alertEventService.js");
+jest.mock("../../src/services/authService.js");
+jest.mock("../../src/services/connectionService.js");
+jest.mock("../../src/services/inviteService.js");
+jest.mock("../../src/services/networkService.js");
+jest.mock("../../src/services/placeService.js");
+jest.mock("../../src/services/profileService.js");
+jest.mock("../../src/services/pushTokenService.js");
 // Jest would otherwise load the Firebase SDK once for each service that it mocks.
 jest.mock("firebase/auth", () => ({}));
 jest.mock("firebase/firestore", () => ({ documentId() {}, orderBy() {}, where() {} }));
@@ -34,6 +36,7 @@ const services = {
   ...networkService,
   ...placeService,
   ...profileService,
+  ...pushTokenService,
   acknowledgeSos,
   subscribeToFix,
 };
