@@ -1,4 +1,4 @@
-import { getFirestore, Timestamp } from "firebase-admin/firestore";
+import { getFirestore, GrpcStatus, Timestamp } from "firebase-admin/firestore";
 
 // A document stores each time as a Timestamp named `<name>At`. Its record, which the domain
 // modules work on, holds the same time in epoch milliseconds as `<name>AtMs`.
@@ -46,6 +46,15 @@ export async function queryReferences(transaction, query) {
   return (await transaction.get(query.select())).docs.map((snapshot) => snapshot.ref);
 }
 
+// Under contention, a query can report its aborted transaction as closed. The SDK runs a
+// transaction again only for the code ABORTED.
+function rethrowClosedAsAborted(error) {
+  if (error.details === "Transaction is invalid or closed.") error.code = GrpcStatus.ABORTED;
+  throw error;
+}
+
 export function runTransaction(updateFunction) {
-  return getFirestore().runTransaction(updateFunction);
+  return getFirestore().runTransaction((transaction) =>
+    updateFunction(transaction).catch(rethrowClosedAsAborted),
+  );
 }

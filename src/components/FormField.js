@@ -28,7 +28,7 @@ export default function FormField({
   const { field, fieldState } = useController({ control: form.control, name, rules: { validate } });
   const { ref: registerInput, value, onChange } = field;
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.accent : colors.divider;
+  const validBorderColor = isFocused ? colors.accent : colors.inputBorder;
   const borderColor = fieldState.error ? colors.danger : validBorderColor;
   const returnKeyProps = nextFieldName
     ? {

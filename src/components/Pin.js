@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, writingDirection: "auto" },
   detail: { flexShrink: 0 },
   head: { ...floatingShadow, padding: 3, borderRadius: radius.pill },
   tip: {

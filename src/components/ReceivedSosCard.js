@@ -16,7 +16,7 @@ import SosCard from "./SosCard.js";
 export default function ReceivedSosCard({ connection, hasMapButton = true }) {
   const { t } = useTranslation();
   const { firebase } = useRuntime();
-  const { formatAge } = useFormatters();
+  const { formatAge, isolateText } = useFormatters();
   const openTab = useTabNavigation();
   const { memberId, isMemberSosAcknowledged } = connection;
   const { name, fix, nowMs } = useMember(connection);
@@ -27,7 +27,10 @@ export default function ReceivedSosCard({ connection, hasMapButton = true }) {
   function getLocationText() {
     if (!fix) return t("member.status.locating");
     const age = formatAge(fix.recordedAtMs, nowMs);
-    return joinDetails(address, isFixStale(fix, nowMs) ? t("member.lastSeen", { age }) : age);
+    return joinDetails(
+      isolateText(address),
+      isFixStale(fix, nowMs) ? t("member.lastSeen", { age }) : age,
+    );
   }
 
   return (

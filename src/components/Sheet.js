@@ -41,7 +41,7 @@ export default function Sheet({ background = "page", ...props }) {
       accessibilityLabel={null}
       handleComponent={props.snapPoints ? ResizeHandle : SheetHandle}
       backgroundComponent={SheetBackground}
-      backgroundStyle={{ backgroundColor: colors[background] }}
+      backgroundStyle={{ backgroundColor: colors[background], borderColor: colors.divider }}
       {...props}
     />
   );
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   },
   background: {
     ...floatingShadow,
+    borderTopWidth: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     pointerEvents: "none",

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInHours } from "date-fns/differenceInHours";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
+import { isRightToLeftLanguage } from "../../functions/domain/languages.js";
 
 const MAX_SHORT_LIST_LENGTH = 6;
 const METERS_PER_FOOT = 0.3048;
@@ -34,6 +35,9 @@ export function createFormatters(t, language, locale) {
   const formatMeters = (lengthM) => formatUnit("meters", lengthM);
   const formatTime = (timeMs) => timeFormat.format(timeMs);
 
+  // In right-to-left text, an address or code that starts with a digit would be reordered.
+  const isolateText = (text) =>
+    text && isRightToLeftLanguage(language) ? `\u2068${text}\u2069` : text;
   const formatList = (items) => items.join(t("common.listSeparator"));
 
   function formatShortList(items) {
@@ -86,6 +90,7 @@ export function createFormatters(t, language, locale) {
     formatTime,
     formatList,
     formatShortList,
+    isolateText,
     // Maps apps accept only a decimal point, whatever the language.
     formatCoordinate: ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
   };

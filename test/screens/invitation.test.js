@@ -1,12 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import {
-  INVITE_CODE,
-  USER,
-  buildConnection,
-  buildError,
-  buildRefusal,
-} from "../support/records.js";
-import { getButton, getSwitch, openTab, pressButton, runAction } from "./support/actions.js";
+import { INVITE_CODE, USER, buildError, buildRefusal } from "../support/records.js";
+import { getButton, getSwitch, pressButton, runAction } from "./support/actions.js";
 import { INVITE_LINK, launchApp, relaunchApp } from "./support/launchApp.js";
 
 const ACCEPT_AND_SHARE = "Accept and share my location";

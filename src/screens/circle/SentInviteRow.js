@@ -12,12 +12,12 @@ import { formatPhoneNumber } from "../../utils/phoneNumbers.js";
 export default function SentInviteRow({ invite }) {
   const { t } = useTranslation();
   const { firebase } = useRuntime();
-  const { formatExpiry } = useFormatters();
+  const { formatExpiry, isolateText } = useFormatters();
   const nowMs = useNowMs();
   const [sendCancellation, isCancelling] = useRequest(() => cancelInvite(firebase, invite.code));
   const title = invite.phoneE164
     ? formatPhoneNumber(invite.phoneE164)
-    : t("circle.inviteLink", { code: formatInviteCode(invite.code) });
+    : t("circle.inviteLink", { code: isolateText(formatInviteCode(invite.code)) });
 
   return (
     <ListRow

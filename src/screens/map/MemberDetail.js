@@ -20,7 +20,7 @@ export default function MemberDetail({ connection, onRemoved }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { formatCoordinate } = useFormatters();
+  const { formatCoordinate, isolateText } = useFormatters();
   const { name, status, fix, place } = useMember(connection);
   const address = useAddress(fix);
 
@@ -28,7 +28,7 @@ export default function MemberDetail({ connection, onRemoved }) {
     if (!fix) return status === "paused" ? t("member.pausedMessage") : t("member.locatingMessage");
     return joinDetails(
       place && t("member.atPlace", { place: place.name }),
-      address ?? formatCoordinate(fix),
+      isolateText(address ?? formatCoordinate(fix)),
     );
   }
 

@@ -14,7 +14,7 @@ import { joinDetails } from "../../utils/joinDetails.js";
 
 function MemberRow({ connection, shouldShowAddress, onSelect }) {
   const { t } = useTranslation();
-  const { formatAge, formatBattery } = useFormatters();
+  const { formatAge, formatBattery, isolateText } = useFormatters();
   const { name, status, fix, place, nowMs } = useMember(connection);
   const address = useAddress(shouldShowAddress && !place && status !== "stale" ? fix : undefined);
 
@@ -22,7 +22,7 @@ function MemberRow({ connection, shouldShowAddress, onSelect }) {
     if (!fix) return t(`member.status.${status}`);
     const age = formatAge(fix.recordedAtMs, nowMs);
     if (status === "stale") return t("member.lastSeen", { age });
-    const location = place ? t("member.atPlace", { place: place.name }) : address;
+    const location = place ? t("member.atPlace", { place: place.name }) : isolateText(address);
     return joinDetails(
       (status === "sos" || !location) && t(`member.status.${status}`),
       location,

@@ -24,7 +24,7 @@ export default function PlaceDetail({ place }) {
   const { colors } = useTheme();
   const { firebase } = useRuntime();
   const navigation = useNavigation();
-  const { formatCoordinate, formatMeters } = useFormatters();
+  const { formatCoordinate, formatMeters, isolateText } = useFormatters();
   const confirmAction = useConfirmation();
   const connections = useAcceptedConnections();
 
@@ -50,7 +50,7 @@ export default function PlaceDetail({ place }) {
         <ListRow
           title={place.name}
           subtitle={joinDetails(
-            place.address ?? formatCoordinate(place),
+            isolateText(place.address ?? formatCoordinate(place)),
             formatMeters(place.radiusM),
           )}
           control={

@@ -29,7 +29,7 @@ const PANEL_PADDING = 20;
 export default function PlaceForm({ form, savedPlaceId }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDistance, formatMeters } = useFormatters();
+  const { formatDistance, formatMeters, isolateText } = useFormatters();
   const { usesMiles } = useRuntime().device.locale.getLocale();
   const insets = useSafeAreaInsets();
   const [name, radiusM, center] = useWatch({
@@ -55,7 +55,7 @@ export default function PlaceForm({ form, savedPlaceId }) {
           <AppText variant="secondary" color="secondaryText">
             {center
               ? joinDetails(
-                  address && t("placeEditor.near", { address }),
+                  address && t("placeEditor.near", { address: isolateText(address) }),
                   t("placeEditor.moveHint"),
                 )
               : t("placeEditor.chooseHint")}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { formatInviteCode } from "../../../functions/domain/inviteCode.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
+import { useFormatters } from "../../hooks/useFormatters.js";
 import { useRequest } from "../../hooks/useRequest.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { useSession } from "../../hooks/useSession.js";
@@ -20,6 +21,7 @@ function useRowRequest(request) {
 /** Returns the `ListRow` props of each Settings action that runs without a screen of its own. */
 export function useAccountActions() {
   const { t } = useTranslation();
+  const { isolateText } = useFormatters();
   const { device, firebase, tracker } = useRuntime();
   const { store } = useSession();
   const confirmAction = useConfirmation();
@@ -27,7 +29,7 @@ export function useAccountActions() {
   const codeRegeneration = useRowRequest(async () => {
     if (!(await confirmAction("dialogs.regenerateCode"))) return;
     const { code } = await regenerateInviteCode(firebase);
-    showToast(t("settings.codeRegenerated", { code: formatInviteCode(code) }));
+    showToast(t("settings.codeRegenerated", { code: isolateText(formatInviteCode(code)) }));
   });
 
   const dataExport = useRowRequest(async () => {

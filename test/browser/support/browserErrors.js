@@ -1,5 +1,5 @@
-// Firestore logs this by design whenever it cannot connect, which tests cause by going offline.
-const OFFLINE_LOG_PATTERN = /Could not reach Cloud Firestore backend/;
+// Firestore logs these by design whenever it cannot connect, which tests cause by going offline.
+const OFFLINE_LOG_PATTERN = /Could not reach Cloud Firestore backend|HTTP error has no status/;
 
 // Chromium logs each failed request. Those to the emulators are refusals that the app handles.
 function isFailedBackendRequest(message) {

@@ -157,3 +157,17 @@ test.each([
 ])("formatBattery formats charging=%s as %j", (charging, expected) => {
   expect(createTestFormatters().formatBattery({ batteryPct: 80, charging })).toBe(expected);
 });
+
+test.each([
+  ["en", "1563 Page St"],
+  ["ar", "\u20681563 Page St\u2069"],
+])("isolateText in %s gives %j", (language, expectedText) => {
+  expect(createTestFormatters(language).isolateText("1563 Page St")).toBe(expectedText);
+});
+
+test.each([
+  ["ABCDEF", "A, B, C, D, E, F"],
+  ["ABCDEFG", "A, B, C, D, E, +2"],
+])("formatShortList of %s is %j", (letters, expectedText) => {
+  expect(createTestFormatters().formatShortList([...letters])).toBe(expectedText);
+});
