@@ -31,13 +31,13 @@ async function reportArrival(member, phone, ageMs = 0) {
 /** Adds arrivals at "Stop 1" (the newest) to "Stop <eventCount>". */
 function addArrivalEvents(recipient, member, eventCount) {
   return getAdminFirestore().runTransaction(async (transaction) => {
-    for (let number = 1; number <= eventCount; number += 1) {
+    for (let eventNumber = 1; eventNumber <= eventCount; eventNumber += 1) {
       addAlertEvent(transaction, {
         type: "arrive",
         recipientId: recipient.uid,
         memberId: member.uid,
-        placeName: `Stop ${number}`,
-        occurredAtMs: Date.now() - number * MINUTE_MS,
+        placeName: `Stop ${eventNumber}`,
+        occurredAtMs: Date.now() - eventNumber * MINUTE_MS,
       });
     }
   });

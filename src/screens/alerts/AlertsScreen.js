@@ -60,6 +60,7 @@ export default function AlertsScreen({ navigation }) {
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
       onEndReached={() => loadNextPage()}
+      onEndReachedThreshold={1}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
       renderSectionHeader={({ section }) => (
         <SectionLabel style={styles.dayLabel}>{formatDay(section.dayMs, nowMs)}</SectionLabel>
