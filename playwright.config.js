@@ -20,8 +20,9 @@ export default defineConfig({
   testMatch: "**/*.spec.js",
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // Each worker needs two cores, for the emulators and software WebGL.
-  workers: "50%",
+  // In the Firestore emulator a transaction's query locks its whole collection, so parallel tests
+  // would block each other's writes.
+  workers: 1,
   timeout: 120_000,
   expect: { timeout: 30_000 },
   reporter: "list",

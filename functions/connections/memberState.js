@@ -2,11 +2,22 @@ import { readRecords } from "../database/records.js";
 import { getReference } from "../database/references.js";
 import { isShareViewer, isSosRecipient } from "../domain/visibility.js";
 
+const SOURCE_COLLECTIONS = ["users", "shares", "sosSessions"];
+
 /** Returns `{ user, share, sos }`: the source records of everything derived about `uid`. */
 export async function readMemberState(transaction, uid) {
-  const references = ["users", "shares", "sosSessions"].map((name) => getReference(name, uid));
+  const references = SOURCE_COLLECTIONS.map((name) => getReference(name, uid));
   const [user, share, sos] = await readRecords(transaction, references);
   return { user, share, sos };
+}
+
+/** Returns `{ user, share, sos, fix }` from one request, as `runTransaction` requires. */
+export async function readMemberStateWithFix(transaction, uid) {
+  const references = [...SOURCE_COLLECTIONS, "locationFixes"].map((name) =>
+    getReference(name, uid),
+  );
+  const [user, share, sos, fix] = await readRecords(transaction, references);
+  return { user, share, sos, fix };
 }
 
 /**

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import { encodeRecord, queryRecords, readRecords, runTransaction } from "../database/records.js";
 import { buildQuery, getConnectionReference, getReference } from "../database/references.js";
 import { reconcilePresence } from "../domain/presence.js";
-import { deriveMemberFields, readMemberState } from "./memberState.js";
+import { deriveMemberFields, readMemberStateWithFix } from "./memberState.js";
 
 function canReadFix({ memberShareState, memberSosId }) {
   return memberShareState === "active" || memberSosId !== null;
@@ -13,20 +13,20 @@ function canReadFix({ memberShareState, memberSosId }) {
  * current documents, so repeated and reordered triggers reach the same result.
  */
 export async function reconcileMember(uid) {
-  const fixReference = getReference("locationFixes", uid);
   const presenceReference = getReference("presence", uid);
 
   await runTransaction(async (transaction) => {
-    const member = await readMemberState(transaction, uid);
-    if (!member.user) return;
-    const [connections, promptedConnections, [fix, presence]] = await Promise.all([
+    const [connections, promptedConnections, [presence]] = await Promise.all([
       queryRecords(transaction, buildQuery("connections", { memberId: uid })),
       queryRecords(
         transaction,
         buildQuery("connections", { ownerId: uid, needsSharePrompt: true }),
       ),
-      readRecords(transaction, [fixReference, presenceReference]),
+      readRecords(transaction, [presenceReference]),
     ]);
+    // Read last, because the member's uploads and withdrawals wait while these are locked.
+    const member = await readMemberStateWithFix(transaction, uid);
+    if (!member.user) return;
     const nowMs = Date.now();
 
     let hasReader = false;
@@ -37,7 +37,7 @@ export async function reconcileMember(uid) {
         transaction.update(getConnectionReference(connection.ownerId, uid), encodeRecord(fields));
       }
     }
-    if (fix && !hasReader) transaction.delete(fixReference);
+    if (member.fix && !hasReader) transaction.delete(getReference("locationFixes", uid));
 
     for (const { memberId } of promptedConnections) {
       if (member.share.viewerIds.includes(memberId)) {

@@ -9,13 +9,13 @@ import { prepareDisconnection } from "./disconnection.js";
 /** Disconnects both sides, and revokes the caller's open invites so `memberId` cannot reconnect. */
 export async function removeConnection({ uid }, { memberId }) {
   await runTransaction(async (transaction) => {
-    await readUser(transaction, uid);
     await assertConnected(transaction, uid, memberId);
     const [disconnect, openInvites, pendingConnections] = await Promise.all([
       prepareDisconnection(transaction, uid, memberId),
       queryReferences(transaction, buildQuery("invites", { inviterId: uid, status: "open" })),
       queryReferences(transaction, buildQuery("connections", { memberId: uid, status: "pending" })),
     ]);
+    await readUser(transaction, uid);
 
     disconnect();
     for (const reference of [...openInvites, ...pendingConnections]) transaction.delete(reference);

@@ -53,6 +53,11 @@ function rethrowClosedAsAborted(error) {
   throw error;
 }
 
+/**
+ * A client's batch locks its LocationFix, Share and User, in that order. To avoid a deadlock that
+ * aborts the batch, `updateFunction` must read these documents in one request or in the same order,
+ * and must query `users` before it reads a User.
+ */
 export function runTransaction(updateFunction) {
   return getFirestore().runTransaction((transaction) =>
     updateFunction(transaction).catch(rethrowClosedAsAborted),

@@ -16,11 +16,12 @@ export async function getValidPushTokens({ id, pushTokens, pushTokenRegisteredAt
 /** Moves `token` to the caller's account, which keeps its most recently registered tokens. */
 export async function registerPushToken({ uid }, { token }) {
   await runTransaction(async (transaction) => {
+    const query = buildContainsQuery("users", "pushTokens", token);
+    const holderReferences = await queryReferences(transaction, query);
     const validTokens = await getValidPushTokens(await readUser(transaction, uid));
     if (validTokens.includes(token)) return;
 
-    const query = buildContainsQuery("users", "pushTokens", token);
-    for (const reference of await queryReferences(transaction, query)) {
+    for (const reference of holderReferences) {
       if (reference.id === uid) continue;
       transaction.update(reference, { pushTokens: FieldValue.arrayRemove(token) });
     }

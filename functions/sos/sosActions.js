@@ -2,7 +2,7 @@ import { FieldValue } from "firebase-admin/firestore";
 import { addAlertEvent } from "../alerts/addAlertEvent.js";
 import { createRefusal } from "../callables/refusals.js";
 import { assertConnected } from "../connections/assertConnected.js";
-import { readMemberState } from "../connections/memberState.js";
+import { readMemberState, readMemberStateWithFix } from "../connections/memberState.js";
 import { encodeRecord, queryRecords, readRecords, runTransaction } from "../database/records.js";
 import { buildQuery, getReference } from "../database/references.js";
 import { SOS_DURATION_MS } from "../domain/limits.js";
@@ -32,15 +32,11 @@ function buildFix({ batteryPct, charging, recordedAtMs, ...position }, session, 
 
 /** Writes the session, its fix and its events. Returns the events and the newest known fix. */
 async function writeSosSession(transaction, uid, { sosId, deviceId, fix }) {
-  const { share, sos } = await readMemberState(transaction, uid);
+  const { share, sos, fix: storedFix } = await readMemberStateWithFix(transaction, uid);
   if (!share) throw createRefusal("profile-not-found");
   if (sos?.sosId === sosId) return { alertEvents: [], newestFix: null };
 
-  const fixReference = getReference("locationFixes", uid);
-  const [recipientIds, [storedFix]] = await Promise.all([
-    readRecipientIds(transaction, uid, share),
-    readRecords(transaction, [fixReference]),
-  ]);
+  const recipientIds = await readRecipientIds(transaction, uid, share);
   if (recipientIds.length === 0) throw createRefusal("not-connected");
 
   const nowMs = Date.now();
@@ -61,7 +57,7 @@ async function writeSosSession(transaction, uid, { sosId, deviceId, fix }) {
   const isNewest =
     sosFix !== null &&
     (storedFix?.deviceId !== deviceId || sosFix.recordedAtMs >= storedFix.recordedAtMs);
-  if (isNewest) transaction.set(fixReference, encodeRecord(sosFix));
+  if (isNewest) transaction.set(getReference("locationFixes", uid), encodeRecord(sosFix));
 
   const alertEvents = recipientIds.map((recipientId) =>
     addAlertEvent(transaction, {
