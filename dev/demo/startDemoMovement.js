@@ -1,4 +1,5 @@
 import { SECOND_MS } from "../../functions/domain/time.js";
+import { isPermissionDenied } from "../../src/utils/errors.js";
 import { PARK_ROUTE, SCHOOL_ROUTE } from "./geography.js";
 import { getRouteCoordinate } from "./routes.js";
 import { uploadDemoFix } from "./seedDemoFamily.js";
@@ -12,7 +13,7 @@ async function moveMember(member, coordinate) {
     await uploadDemoFix(member, coordinate);
   } catch (error) {
     // The rules refuse the fix once someone signs in as this member and pauses or takes over.
-    if (error.code !== "permission-denied")
+    if (!isPermissionDenied(error))
       console.error(`Upload for ${member.email} failed: ${error.message}`);
   }
 }

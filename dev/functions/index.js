@@ -1,3 +1,4 @@
+import "./disableDebugLogs.js";
 import { initializeApp } from "firebase-admin/app";
 import { createFunctions } from "../../functions/createFunctions.js";
 import { createRecordingPushGateway } from "./recordingPushGateway.js";

@@ -2,9 +2,6 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 
-// firebase-functions writes a debug entry for every call, whatever the CLI's verbosity.
-const DEBUG_LOG_MARKER = '"severity":"DEBUG"';
-
 /**
  * Starts a server. `ready` resolves once its output contains `readyText`; only output after that is
  * printed. `exited` resolves, when the process has ended, with the output that was buffered.
@@ -18,7 +15,7 @@ export function startServerProcess({ command, args, env, readyText }) {
 
   const ready = new Promise((resolve) => {
     function handleLine(line) {
-      if (child.killed || line.includes(DEBUG_LOG_MARKER)) return;
+      if (child.killed) return;
       if (isReady) {
         console.log(line);
         return;
