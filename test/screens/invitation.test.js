@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { INVITE_CODE, USER, buildError, buildRefusal } from "../support/records.js";
+import { INVITE_CODE, USER, buildError, buildProfile, buildRefusal } from "../support/records.js";
 import { getButton, getSwitch, pressButton, runAction } from "./support/actions.js";
 import { INVITE_LINK, launchApp, relaunchApp } from "./support/launchApp.js";
 
@@ -37,6 +37,27 @@ describe("invite link", () => {
   test("does not open a second time after a restart", async () => {
     const { backend } = await relaunchApp(await launchApp({ initialUrl: INVITE_LINK }));
     expect(backend.getRequests("previewInvite")).toEqual([]);
+  });
+});
+
+describe("initial URL, after the restart for a right-to-left language", () => {
+  const records = { profile: buildProfile({ language: "ar" }) };
+  const relaunchOptions = { records, initialUrl: INVITE_LINK, isRightToLeft: true };
+
+  async function launchAndRestartApp() {
+    const app = await launchApp({ initialUrl: INVITE_LINK });
+    await runAction(() => app.backend.setRecords(records));
+    return relaunchApp(app, relaunchOptions);
+  }
+
+  test("is ignored, although the OS reports it again", async () => {
+    const { backend } = await launchAndRestartApp();
+    expect(backend.getRequests("previewInvite")).toEqual([]);
+  });
+
+  test("opens the invitation at the next cold start", async () => {
+    const { backend } = await relaunchApp(await launchAndRestartApp(), relaunchOptions);
+    expect(backend.getRequests("previewInvite")).toEqual([[INVITE_CODE]]);
   });
 });
 
