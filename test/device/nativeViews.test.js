@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { createRef } from "react";
-import { Platform } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import NativeMapView, { Marker } from "react-native-maps";
 import MapMarker from "../../src/device/MapMarker.js";
 import MapView from "../../src/device/MapView.js";
@@ -109,12 +109,43 @@ describe("MapMarker", () => {
       width={80}
       height={60}
       anchorY={1}
+      accessibilityLabel="Maya, Now"
       redrawKey={redrawKey}
     />
   );
 
-  test("anchorY 1 puts the bottom edge at the coordinate on both maps", () => {
+  async function renderMarker({ isScreenReaderEnabled = false } = {}) {
+    const screenReaderStatus = Promise.resolve(isScreenReaderEnabled);
+    AccessibilityInfo.isScreenReaderEnabled.mockReturnValue(screenReaderStatus);
     renderNative(createMarker("now"));
+    await act(() => screenReaderStatus);
+  }
+
+  test("has no title, and so no callout, without a screen reader", async () => {
+    await renderMarker();
+
+    expect(getProps(Marker).title).toBeUndefined();
+  });
+
+  test("has its label as the title under a screen reader", async () => {
+    await renderMarker({ isScreenReaderEnabled: true });
+
+    expect(getProps(Marker).title).toBe("Maya, Now");
+  });
+
+  test("gains its title when a screen reader starts", async () => {
+    await renderMarker();
+    const [, notifyChange] = AccessibilityInfo.addEventListener.mock.calls.findLast(
+      ([eventName]) => eventName === "screenReaderChanged",
+    );
+
+    act(() => notifyChange(true));
+
+    expect(getProps(Marker).title).toBe("Maya, Now");
+  });
+
+  test("anchorY 1 puts the bottom edge at the coordinate on both maps", async () => {
+    await renderMarker();
 
     expect(getProps(Marker)).toMatchObject({
       anchor: { x: 0.5, y: 1 },
@@ -125,8 +156,8 @@ describe("MapMarker", () => {
   test.each([
     ["now", 0],
     ["2 min", 1],
-  ])("redrawKey going from now to %s redraws %i times", (redrawKey, expectedCount) => {
-    renderNative(createMarker("now"));
+  ])("redrawKey going from now to %s redraws %i times", async (redrawKey, expectedCount) => {
+    await renderMarker();
     nativeHandle.redraw.mockClear();
 
     screen.rerender(createMarker(redrawKey));
