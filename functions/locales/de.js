@@ -35,7 +35,7 @@ export const de = {
       ],
       location: [
         "Dein Standort",
-        "Während du teilst, auch im Hintergrund, speichern wir nur deine letzte Position mit Uhrzeit, Genauigkeit und Akkustand. Es gibt keinen Routenverlauf. Pausieren löscht diese Position, außer dein SOS ist aktiv.",
+        "Während du teilst, auch im Hintergrund, speichern wir nur deine letzte Position mit Uhrzeit, Genauigkeit und Akkustand. Es gibt keinen Routenverlauf. Pausieren löscht diese Position, außer dein SOS ist aktiv. Bist du offline, wirkt die Pause erst, wenn du wieder online bist und Porchlight öffnest.",
       ],
       alerts: [
         "Hinweise",
@@ -52,6 +52,10 @@ export const de = {
       visibility: [
         "Was andere bemerken können",
         "Wenn du pausierst oder eine Person ausschaltest, sieht sie „Pausiert“, und die App nennt ihr den Grund nicht. Entfernst du eine Person, erhält sie keine Mitteilung, aber du verschwindest aus ihrem Kreis.",
+      ],
+      device: [
+        "Auf deinem Telefon",
+        "Eine Kopie deines Kreises, deiner Orte und der letzten Hinweise, damit du sie offline siehst. Abmelden löscht sie. Sie enthält auch die letzten Standorte.",
       ],
       processors: [
         "Wer deine Daten verarbeitet",

@@ -35,7 +35,7 @@ export const en = {
       ],
       location: [
         "Your location",
-        "While you share, also in the background, we keep only your latest position with its time, accuracy and battery status. There is no route history. Pausing erases that position, unless your SOS is active.",
+        "While you share, also in the background, we keep only your latest position with its time, accuracy and battery status. There is no route history. Pausing erases that position, unless your SOS is active. If you’re offline, a pause takes effect once you’re online with Porchlight open.",
       ],
       alerts: [
         "Alerts",
@@ -52,6 +52,10 @@ export const en = {
       visibility: [
         "What others can notice",
         "If you pause or switch someone off, they see “Paused”, and the app does not tell them which it was. If you remove someone, they get no notification, but you disappear from their circle.",
+      ],
+      device: [
+        "On your phone",
+        "A copy of your circle, places and recent alerts, so they show offline. Signing out erases it. It includes people’s last locations.",
       ],
       processors: [
         "Who handles your data",

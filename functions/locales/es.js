@@ -35,7 +35,7 @@ export const es = {
       ],
       location: [
         "Tu ubicación",
-        "Mientras compartes, también en segundo plano, solo guardamos tu última posición con su hora, precisión y estado de la batería. No hay historial de rutas. Al pausar se borra esa posición, salvo que tu SOS esté activo.",
+        "Mientras compartes, también en segundo plano, solo guardamos tu última posición con su hora, precisión y estado de la batería. No hay historial de rutas. Al pausar se borra esa posición, salvo que tu SOS esté activo. Si no tienes conexión, la pausa se aplica cuando la recuperes y abras Porchlight.",
       ],
       alerts: [
         "Alertas",
@@ -52,6 +52,10 @@ export const es = {
       visibility: [
         "Qué pueden notar los demás",
         "Si pausas o desactivas a alguien, verá «En pausa» y la app no le dirá cuál fue el motivo. Si eliminas a alguien, no recibe ningún aviso, pero desapareces de su círculo.",
+      ],
+      device: [
+        "En tu teléfono",
+        "Una copia de tu círculo, lugares y alertas recientes, para verlos sin conexión. Se borra al cerrar sesión. Incluye la última ubicación de cada persona.",
       ],
       processors: [
         "Quién trata tus datos",

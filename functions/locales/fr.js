@@ -35,7 +35,7 @@ export const fr = {
       ],
       location: [
         "Votre position",
-        "Pendant le partage, y compris en arrière-plan, nous ne gardons que votre dernière position, avec son heure, sa précision et l’état de la batterie. Il n’y a aucun historique des trajets. La pause efface cette position, sauf si votre SOS est actif.",
+        "Pendant le partage, y compris en arrière-plan, nous ne gardons que votre dernière position, avec son heure, sa précision et l’état de la batterie. Il n’y a aucun historique des trajets. La pause efface cette position, sauf si votre SOS est actif. Si vous êtes hors ligne, la pause prend effet une fois en ligne avec Porchlight ouvert.",
       ],
       alerts: [
         "Alertes",
@@ -52,6 +52,10 @@ export const fr = {
       visibility: [
         "Ce que les autres peuvent remarquer",
         "Si vous faites une pause ou désactivez une personne, elle voit « En pause », sans que l’application lui en donne la raison. Si vous la retirez, elle ne reçoit aucune notification, mais vous disparaissez de son cercle.",
+      ],
+      device: [
+        "Sur votre téléphone",
+        "Une copie de votre cercle, de vos lieux et de vos alertes récentes, pour les voir hors ligne. Elle est effacée quand vous vous déconnectez du compte. Elle contient la dernière position de chacun.",
       ],
       processors: [
         "Qui traite vos données",

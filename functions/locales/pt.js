@@ -32,7 +32,7 @@ export const pt = {
       ],
       location: [
         "Sua localização",
-        "Enquanto você compartilha, inclusive em segundo plano, guardamos apenas sua última posição, com horário, precisão e estado da bateria. Não há histórico de trajetos. Pausar apaga essa posição, a menos que seu SOS esteja ativo.",
+        "Enquanto você compartilha, inclusive em segundo plano, guardamos apenas sua última posição, com horário, precisão e estado da bateria. Não há histórico de trajetos. Pausar apaga essa posição, a menos que seu SOS esteja ativo. Se você estiver sem internet, a pausa vale quando a conexão voltar e você abrir o Porchlight.",
       ],
       alerts: [
         "Alertas",
@@ -49,6 +49,10 @@ export const pt = {
       visibility: [
         "O que os outros podem notar",
         "Se você pausar ou desativar alguém, a pessoa vê “Pausado”, e o app não informa o motivo. Se você remover alguém, a pessoa não é notificada, mas você some do círculo dela.",
+      ],
+      device: [
+        "No seu celular",
+        "Uma cópia do seu círculo, lugares e alertas recentes, para aparecerem sem internet. Sair da conta apaga essa cópia. Ela inclui a última localização de cada pessoa.",
       ],
       processors: [
         "Quem trata seus dados",
