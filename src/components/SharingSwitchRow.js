@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { MINUTE_MS } from "../../functions/domain/time.js";
 import { useFormatters } from "../hooks/useFormatters.js";
 import { useNowMs, useTrackerStore } from "../hooks/useRuntime.js";
 import { useSharing } from "../hooks/useSharing.js";
@@ -15,6 +16,7 @@ export default function SharingSwitchRow() {
   function getSubtitle() {
     if (status !== "active") return t(`sharing.detail.${status}`);
     if (!lastUploadAtMs) return t("sharing.nothingSent");
+    if (nowMs - lastUploadAtMs < MINUTE_MS) return t("sharing.justSent");
     return t("sharing.lastSent", { age: formatAge(lastUploadAtMs, nowMs) });
   }
 

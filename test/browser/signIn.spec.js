@@ -56,7 +56,7 @@ test("the sign-in survives a restart", async ({ openApp, alice }) => {
   // Stored data shows without a sign-in too, so the proof is a write that the rules allow.
   await phone.openTab("Settings");
   await phone.toggleSharing();
-  await expect(phone.findText("From this phone · Last sent: Now")).toBeVisible();
+  await expect(phone.findText("From this phone · Sent just now")).toBeVisible();
 });
 
 test("a password reset link sets a password that signs in", async ({ openApp, alice }) => {

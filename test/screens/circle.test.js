@@ -66,6 +66,13 @@ describe("Circle", () => {
     await pressButton(/^Cancel invite/);
     expect(backend.getRequests("cancelInvite")).toEqual([[INVITE_CODE]]);
   });
+
+  test("says that an invite was accepted before its cancellation", async () => {
+    const { backend } = await openCircle({ records: { invites: [buildInvite(INVITE_CODE)] } });
+    backend.services.cancelInvite.mockRejectedValue(buildRefusal("invite-used"));
+    await pressButton(/^Cancel invite/);
+    expect(screen.getByText(/That invite was already accepted/)).toBeOnTheScreen();
+  });
 });
 
 describe("member options", () => {

@@ -6,15 +6,27 @@ import ListRow from "../../components/ListRow.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useRequest } from "../../hooks/useRequest.js";
 import { useNowMs, useRuntime } from "../../hooks/useRuntime.js";
+import { getErrorReason } from "../../i18n/errorMessages.js";
 import { cancelInvite } from "../../services/inviteService.js";
 import { formatPhoneNumber } from "../../utils/phoneNumbers.js";
+import { showErrorToast } from "../../utils/toasts.js";
 
 export default function SentInviteRow({ invite }) {
   const { t } = useTranslation();
   const { firebase } = useRuntime();
   const { formatExpiry, isolateText } = useFormatters();
   const nowMs = useNowMs();
-  const [sendCancellation, isCancelling] = useRequest(() => cancelInvite(firebase, invite.code));
+
+  // The default message for "invite-used" addresses the invitee.
+  function showCancellationError(message, error) {
+    const isAccepted = getErrorReason(error) === "invite-used";
+    showErrorToast(isAccepted ? t("circle.inviteAlreadyAccepted") : message);
+  }
+
+  const [sendCancellation, isCancelling] = useRequest(
+    () => cancelInvite(firebase, invite.code),
+    showCancellationError,
+  );
   const title = invite.phoneE164
     ? formatPhoneNumber(invite.phoneE164)
     : t("circle.inviteLink", { code: isolateText(formatInviteCode(invite.code)) });
