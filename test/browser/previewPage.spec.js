@@ -12,22 +12,37 @@ async function ensureAccount({ email, password }) {
   }
 }
 
-test("the preview page's control panel signs in and operates the phone", async ({ page }) => {
+let browserErrors, panel, screen;
+
+test.beforeEach(async ({ page }) => {
+  browserErrors = collectBrowserErrors(page);
+  panel = page.getByRole("complementary", { name: "Phone controls" });
+  screen = page.getByTitle("Phone", { exact: true }).contentFrame();
+  await page.goto("/");
+});
+
+test.afterEach(() => expect(browserErrors).toEqual([]));
+
+async function signInFromPanel() {
   const login = getDemoLogins().noor;
   await ensureAccount(login);
-  const errors = collectBrowserErrors(page);
-  const panel = page.getByRole("complementary", { name: "Phone controls" });
-  const screen = page.getByTitle("Phone", { exact: true }).contentFrame();
-  await page.goto("/");
-
   await panel.getByRole("button", { name: login.displayName }).click();
   await screen.getByRole("button", { name: "Not now" }).click();
-  await expect(screen.getByText(EMPTY_MAP_TEXT)).toBeVisible();
+}
 
+test("a login button in the control panel signs the phone in", async () => {
+  await signInFromPanel();
+  await expect(screen.getByText(EMPTY_MAP_TEXT)).toBeVisible();
+});
+
+test("the control panel grants the location permission", async () => {
+  await signInFromPanel();
   await panel.getByRole("combobox", { name: "Location" }).selectOption("Always");
   await expect(screen.getByRole("img", { name: "Your location" })).toBeVisible();
+});
 
+test("the control panel takes the phone offline", async () => {
+  await signInFromPanel();
   await panel.getByRole("checkbox", { name: "Online" }).uncheck();
-  await expect(screen.getByText("You’re offline")).toBeVisible();
-  expect(errors).toEqual([]);
+  await expect(screen.getByText("You’re offline", { exact: true })).toBeVisible();
 });

@@ -39,6 +39,10 @@ export function createUsers(...displayNames) {
   return Promise.all(displayNames.map((displayName) => createUser(displayName)));
 }
 
+export async function hasAuthUser({ uid }) {
+  return (await getAuth().getUsers([{ uid }])).users.length === 1;
+}
+
 export async function createLinkInvite(inviter) {
   return (await inviter.call("createInvite", { channel: "link" })).code;
 }
@@ -199,10 +203,13 @@ let family;
 
 /**
  * Returns `[alice, bob, carol]`, where Bob is connected to the other two and shares with both.
- * The callables build it once for each test file; later calls restore its documents.
+ * The callables build it once for each test file; later calls restore its documents and Auth users.
  */
 export async function createFamily() {
   family ??= await buildFamily();
   await seedDocuments(family.documents);
+  for (const user of family.users) {
+    if (!(await hasAuthUser(user))) await getAuth().createUser({ uid: user.uid });
+  }
   return family.users;
 }
