@@ -55,7 +55,7 @@ test("circle and invitations @main", async ({ openScene, family }) => {
   const scene = await openScene({ user: family.ana });
   await scene.openTab("circle.title");
   await scene.captureScreen("circle");
-  await scene.pressButton("circle.review");
+  await scene.pressButton("circle.reviewLabel", { name: family.sam.displayName });
   await scene.waitForText("accept.message");
   await scene.captureScreen("accept");
   await scene.goBack();

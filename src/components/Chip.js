@@ -3,6 +3,8 @@ import { useTheme } from "../hooks/useTheme.js";
 import { MIN_TOUCH_SIZE, pressedStyle, radius, spacing } from "../theme/layout.js";
 import AppText from "./AppText.js";
 
+const BORDER_WIDTH = 1.5;
+
 /** `background` names the color of the unselected chip. */
 export default function Chip({ label, icon: Icon, isSelected, onPress, background = "card" }) {
   const { colors } = useTheme();
@@ -15,7 +17,9 @@ export default function Chip({ label, icon: Icon, isSelected, onPress, backgroun
       onPress={onPress}
       style={({ pressed }) => [
         styles.chip,
-        { backgroundColor: isSelected ? colors.accentTint : colors[background] },
+        isSelected
+          ? { backgroundColor: colors.accentTint, borderColor: colors.accent }
+          : { backgroundColor: colors[background], borderColor: colors[background] },
         pressed && pressedStyle,
       ]}
     >
@@ -33,7 +37,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.lg - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radius.pill,
   },
 });

@@ -11,6 +11,7 @@ export default function MemberStatusText({ status, ...textProps }) {
   return (
     <AppText
       {...textProps}
+      aria-label={text}
       variant={liveColorName ? "secondaryStrong" : "secondary"}
       color={liveColorName ?? "secondaryText"}
     >

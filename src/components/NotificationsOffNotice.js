@@ -4,7 +4,7 @@ import Button from "./Button.js";
 import { BellOffIcon } from "./icons.js";
 import Notice from "./Notice.js";
 
-export default function NotificationsOffNotice() {
+export default function NotificationsOffNotice({ onDismiss, style }) {
   const { t } = useTranslation();
   const { areNotificationsOff, changeNotificationPermission } = useNotificationPermission();
   if (!areNotificationsOff) return null;
@@ -13,6 +13,8 @@ export default function NotificationsOffNotice() {
       icon={BellOffIcon}
       title={t("notices.notificationsOff.title")}
       message={t("notices.notificationsOff.message")}
+      onDismiss={onDismiss}
+      style={style}
     >
       <Button
         label={t("notices.notificationsOff.action")}

@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapIcon, MapPinIcon, SettingsIcon, UsersIcon } from "../components/icons.js";
 import { useExternalNavigation } from "../hooks/useExternalNavigation.js";
+import { useSosSenders } from "../hooks/useMembers.js";
 import { useTheme } from "../hooks/useTheme.js";
 import CircleScreen from "../screens/circle/CircleScreen.js";
 import MapScreen from "../screens/map/MapScreen.js";
 import PlacesScreen from "../screens/places/PlacesScreen.js";
 import SettingsScreen from "../screens/settings/SettingsScreen.js";
 import { TAB_BAR_HEIGHT, radius, spacing } from "../theme/layout.js";
+import { joinDetails } from "../utils/joinDetails.js";
 
 const { Navigator, Screen } = createBottomTabNavigator();
 
@@ -33,7 +35,14 @@ export default function HomeTabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const hasSosSender = useSosSenders().length > 0;
   useExternalNavigation();
+
+  const sosBadgeOptions = hasSosSender && {
+    tabBarBadge: "!",
+    tabBarBadgeStyle: { backgroundColor: colors.sosFill, color: colors.onFill, fontWeight: "700" },
+    tabBarAccessibilityLabel: joinDetails(t("map.title"), t("sos.title")),
+  };
 
   const getTabOptions = ({ route }) => ({
     headerShown: false,
@@ -52,7 +61,11 @@ export default function HomeTabs() {
 
   return (
     <Navigator screenOptions={getTabOptions}>
-      <Screen name="Map" component={MapScreen} options={{ title: t("map.title") }} />
+      <Screen
+        name="Map"
+        component={MapScreen}
+        options={{ title: t("map.title"), ...sosBadgeOptions }}
+      />
       <Screen name="Circle" component={CircleScreen} options={{ title: t("circle.title") }} />
       <Screen name="Places" component={PlacesScreen} options={{ title: t("places.title") }} />
       <Screen name="Settings" component={SettingsScreen} options={{ title: t("settings.title") }} />

@@ -8,11 +8,10 @@ const SIGN_IN_RESTORE_TIMEOUT_MS = 5 * SECOND_MS;
 // revoked. Only the duration tells them apart.
 const MAX_SIGNED_OUT_DURATION_MS = HOUR_MS;
 
-async function assertOnline({ device, getState, updateState }) {
+async function assertDeviceOnline({ device, getState, updateState }) {
   // A suspended process misses connectivity events, so "offline" is confirmed on every attempt.
   if (!getState().isOnline) updateState({ isOnline: await device.network.getIsOnline() });
-  if (!getState().isOnline)
-    throw createCodedError("unavailable", "Request not sent: isOnline=false");
+  if (!getState().isOnline) throw createCodedError("offline", "Request not sent: isOnline=false");
 }
 
 async function assertSignedIn({ firebase, uid, getState, updateState }) {
@@ -29,13 +28,13 @@ async function assertSignedIn({ firebase, uid, getState, updateState }) {
   updateState({ signedOutAtMs, isSignInLost });
   throw createCodedError(
     "unauthenticated",
-    "Request not sent: currentUid is not the session's uid",
+    `Request not sent: currentUid is not the session's uid; isSignedIn=${currentUid !== null}`,
   );
 }
 
 /** Rejects unless the device is online, and the session is open and its user signed in. */
 export async function assertCanSendRequests(session) {
-  await assertOnline(session);
+  await assertDeviceOnline(session);
   await assertSignedIn(session);
   if (session.getState().isClosed)
     throw createCodedError("cancelled", "Request not sent: isClosed=true");

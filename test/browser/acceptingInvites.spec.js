@@ -68,7 +68,7 @@ test("declining closes the invite and connects no one", async ({ openApp, alice,
   await expect(alicePhone.findText(EMPTY_CIRCLE_TEXT)).toBeVisible();
   await bobPhone.openTab("Circle");
   await expect(bobPhone.findText(EMPTY_CIRCLE_TEXT)).toBeVisible();
-  await expect(bobPhone.findButton("Review")).toHaveCount(0);
+  await expect(bobPhone.findButton(/^Review/)).toHaveCount(0);
 });
 
 test("an invite link opened while signed out survives account creation and ends on Accept", async ({

@@ -41,7 +41,7 @@ test("acceptance check 3: turning sharing on shows a pin with the battery level 
   const carolPhone = await openApp(carol, { phoneState: { batteryPct: 56 } });
 
   await carolPhone.toggleSharing();
-  await expect(carolPhone.findSwitch("Alice")).toBeChecked();
+  await expect(carolPhone.findSwitch("Alice can see me")).toBeChecked();
   await carolPhone.pressButton("Share with 1 person");
 
   await expect(alicePhone.findPin(carol)).toHaveAccessibleName("Carol, Now, Battery 56%", {

@@ -76,6 +76,12 @@ describe("pin", () => {
     expect(screen.queryByTestId("pin-mom")).not.toBeOnTheScreen();
   });
 
+  test("at a shared address counts its stale members", async () => {
+    const staleFix = buildFix({ recordedAtMs: NOW_MS - 31 * MINUTE_MS });
+    await launchApp({ records: { fixes: { mom: buildFix(), dad: staleFix } } });
+    expect(screen.getByTestId("group-pin")).toHaveTextContent(/1 not live/);
+  });
+
   test.each(["Ana Reyes", "Luis Reyes"])("at a shared address leads to %s", async (name) => {
     const connections = [MOM, DAD, buildConnection("kim", "Kim Lee")];
     await launchApp({ records: { connections, fixes: { mom: buildFix(), dad: buildFix() } } });
@@ -222,6 +228,14 @@ describe("address", () => {
     await openDetail();
     await setFixes(app, { mom: buildFix({ lat: 40.01001 }) });
     expect(app.getCalls("getAddress")).toHaveLength(1);
+  });
+
+  test("has a placeholder during the lookup", async () => {
+    const app = await launchWithFix();
+    await openDetail();
+    jest.spyOn(app.device.geocoder, "getAddress").mockReturnValue(new Promise(() => {}));
+    await setFixes(app, { mom: buildFix({ lat: 41 }) });
+    expect(getDetail()).toHaveTextContent(/Finding the address…/);
   });
 
   test("falls back to the coordinates if the lookup fails", async () => {

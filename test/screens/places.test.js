@@ -83,7 +83,7 @@ describe("place editor", () => {
 
   test("draws the radius while the slider moves", async () => {
     await openEditor();
-    await emitEvent(screen.getByLabelText("Radius"), "valueChange", 500);
+    await emitEvent(screen.getByLabelText(/^Radius/), "valueChange", 500);
     expect(getCircle()).toHaveProp("radiusM", 500);
   });
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { USER, buildError, buildProfile } from "../support/records.js";
 import { openTab, pressButton, queryButton, resumeAppAfter, runAction } from "./support/actions.js";
-import { launchApp } from "./support/launchApp.js";
+import { launchApp, relaunchApp } from "./support/launchApp.js";
 
 describe("push token", () => {
   const pushToken = "ios:first";
@@ -54,6 +54,28 @@ describe("push token", () => {
     await pressButton("Turn on notifications");
     expect(backend.getRequests("registerPushToken")).toEqual([[pushToken]]);
     expect(queryButton("Turn on notifications")).not.toBeOnTheScreen();
+  });
+});
+
+describe("the Map’s notice that notifications are off", () => {
+  const pushPermission = { status: "undetermined", canAskAgain: true };
+  const queryNotice = () => screen.queryByText("Notifications are off");
+
+  test("appears for a user with a connection", async () => {
+    await launchApp({ pushPermission });
+    expect(queryNotice()).toBeOnTheScreen();
+  });
+
+  test("does not appear for a user with no connection", async () => {
+    await launchApp({ pushPermission, records: { connections: [] } });
+    expect(queryNotice()).not.toBeOnTheScreen();
+  });
+
+  test("stays dismissed after a restart", async () => {
+    const app = await launchApp({ pushPermission });
+    await pressButton("Dismiss");
+    await relaunchApp(app, { pushPermission });
+    expect(queryNotice()).not.toBeOnTheScreen();
   });
 });
 

@@ -91,6 +91,13 @@ describe("sign-out", () => {
     expect(getButton("Create an account")).toBeOnTheScreen();
   });
 
+  test("warns that it ends an SOS", async () => {
+    const app = await openSettings();
+    await runAction(app.runtime.tracker.startSos);
+    await pressButton("Sign out");
+    expect(app.getLastDialog().message).toMatch(/An SOS sent from this phone will end/);
+  });
+
   test("unregisters the push token", async () => {
     const { backend } = await openSettings({ pushToken: "ios:own" });
     await pressButton("Sign out");

@@ -33,8 +33,8 @@ describe("turning sharing on", () => {
     const app = await launchApp();
     await runAction(() => app.backend.trackingServer.updateShare({ viewerIds: ["mom"] }));
     await setSwitch(SHARING_SWITCH, true);
-    expect(getSwitch("Ana Reyes")).toBeChecked();
-    expect(getSwitch("Luis Reyes")).not.toBeChecked();
+    expect(getSwitch("Ana Reyes can see me")).toBeChecked();
+    expect(getSwitch("Luis Reyes can see me")).not.toBeChecked();
     expect(getShare(app).state).toBe("off");
   });
 
@@ -47,7 +47,7 @@ describe("turning sharing on", () => {
   test("writes the chosen viewers and duration", async () => {
     const app = await launchApp();
     await setSwitch(SHARING_SWITCH, true);
-    await setSwitch("Luis Reyes", true);
+    await setSwitch("Luis Reyes can see me", true);
     await selectRadio("For 1 hour");
     await pressButton("Share with 1 person");
     expect(getShare(app)).toMatchObject({ viewerIds: ["dad"], expiresAtMs: NOW_MS + HOUR_MS });
@@ -203,6 +203,11 @@ describe("refused uploads", () => {
   });
 });
 
+test("the status pill says when another device is the reporting device", async () => {
+  await launchSecondDevice();
+  expect(getStatus()).toHaveTextContent(/From another device/);
+});
+
 describe("share prompt", () => {
   const PROMPT_TITLE = "Share your location with Luis?";
   const records = { connections: [MOM, { ...DAD, needsSharePrompt: true }] };
@@ -243,6 +248,21 @@ describe("Who can see me", () => {
     const app = await launchVisibility({ chosenOption });
     await setSwitch(VIEWER_SWITCH, false);
     expect(getShare(app)).toMatchObject(expectedShare);
+  });
+
+  test("offers no SOS option when a viewer who gets no SOS is switched off", async () => {
+    const app = await launchVisibility();
+    await runAction(() => app.runtime.tracker.removeSosRecipient("mom"));
+    await setSwitch(VIEWER_SWITCH, false);
+    const [[{ options }]] = app.getCalls("chooseOption");
+    expect(options.map(({ label }) => label)).toEqual(["Hide everything"]);
+  });
+
+  test("says that a viewer who is switched on gets the SOS again", async () => {
+    await launchVisibility({ chosenOption: "removeSos" });
+    await setSwitch(VIEWER_SWITCH, false);
+    await setSwitch(VIEWER_SWITCH, true);
+    expect(screen.getByText("Ana Reyes also gets your SOS again")).toBeOnTheScreen();
   });
 
   test("says that a viewer switched off while offline may still see the user", async () => {

@@ -1,11 +1,20 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { MINUTE_MS, SECOND_MS } from "../../functions/domain/time.js";
 import { startSos } from "../../src/services/sosService.js";
-import { MOM_WITH_SOS, NOW_MS, buildError, buildFix, buildRefusal } from "../support/records.js";
+import {
+  DAD,
+  MOM_WITH_SOS,
+  NOW_MS,
+  buildError,
+  buildFix,
+  buildRefusal,
+} from "../support/records.js";
 import {
   advanceTime,
   emitEvent,
   getButton,
+  openTab,
   openVisibility,
   pressButton,
   runAction,
@@ -170,6 +179,15 @@ describe("own SOS", () => {
     expect(screen.getByText("Your SOS wasn’t sent")).toBeOnTheScreen();
   });
 
+  test("is announced as not sent to a screen reader", async () => {
+    await openSos();
+    startSos.mockRejectedValue(buildRefusal("not-connected"));
+    await holdButton();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "Your SOS wasn’t sent",
+    );
+  });
+
   test("does not claim a live location without a position", async () => {
     await openSos({ position: null });
     await holdButton();
@@ -214,6 +232,19 @@ describe("received SOS", () => {
     await launchApp({ records: { ...records, fixes: { mom: staleFix } } });
     expect(screen.getByRole("alert")).toHaveTextContent(/Last seen 3 hr ago/);
     expect(screen.getByTestId("pin-mom")).toHaveTextContent(/3 hr ago/);
+  });
+
+  test("shows a banner in the Member detail of another member", async () => {
+    const { backend } = await launchApp();
+    await pressButton("Luis Reyes");
+    await runAction(() => backend.setRecords({ connections: [MOM_WITH_SOS, DAD] }));
+    expect(screen.getByRole("alert")).toHaveTextContent(/Ana Reyes sent an SOS/);
+  });
+
+  test("adds a badge to the Map tab", async () => {
+    await launchApp({ records });
+    await openTab("Settings");
+    expect(screen.getByLabelText("Map · SOS")).toHaveTextContent(/!/);
   });
 
   test("can be acknowledged", async () => {

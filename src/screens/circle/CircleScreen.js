@@ -40,6 +40,9 @@ export default function CircleScreen({ navigation }) {
                 control={
                   <Button
                     label={t("circle.review")}
+                    accessibilityLabel={t("circle.reviewLabel", {
+                      name: connection.memberDisplayName,
+                    })}
                     variant="tinted"
                     isCompact
                     onPress={() =>

@@ -25,7 +25,9 @@ export default function GroupMarker({ connections, onPress }) {
   const staleConnections = connections.filter((connection, index) =>
     isFixStale(fixes[index], nowMs),
   );
-  const label = formatList(connections.map(getMemberName));
+  const staleCount = staleConnections.length;
+  const detail = staleCount > 0 && t("map.staleMembers", { staleCount });
+  const label = formatList([...connections.map(getMemberName), detail].filter(Boolean));
   const name =
     connections.length === 2
       ? formatList(connections.map(getShortMemberName))
@@ -39,10 +41,10 @@ export default function GroupMarker({ connections, onPress }) {
       zIndex={1}
       accessibilityLabel={label}
       testID="group-pin"
-      redrawKey={`${name} ${label} ${staleConnections.length}`}
+      redrawKey={`${name} ${label}`}
       onPress={onPress}
     >
-      <Pin name={name}>
+      <Pin name={name} detail={detail}>
         <AvatarStack
           connections={connections}
           size={connections.length === 2 ? 42 : 34}

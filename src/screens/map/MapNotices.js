@@ -1,9 +1,10 @@
 import { ScrollView, StyleSheet } from "react-native";
+import NotificationsOffNotice from "../../components/NotificationsOffNotice.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import ReceivedSosCard from "../../components/ReceivedSosCard.js";
 import SharePrompt from "../../components/SharePrompt.js";
 import SharingNotice from "../../components/SharingNotice.js";
-import { useSosSenders } from "../../hooks/useMembers.js";
+import { useAcceptedConnections, useSosSenders } from "../../hooks/useMembers.js";
 import { useTrackerStore } from "../../hooks/useRuntime.js";
 import { useRecords, useSession } from "../../hooks/useSession.js";
 import { useSharingNoticeIds } from "../../hooks/useSharingNoticeIds.js";
@@ -28,7 +29,10 @@ export default function MapNotices() {
   const hasSosCard = useTrackerStore(({ sos }) => sos.status !== "idle") || sosSenders.length > 0;
   const hiddenIds = hasSosCard ? DISMISSIBLE_NOTICE_IDS : dismissedIds;
   const noticeId = useSharingNoticeIds().find((id) => !hiddenIds.includes(id));
-  const dismissNotice = () => addIdToSlice(store, "dismissedNoticeIds", noticeId);
+  const hasConnections = useAcceptedConnections().length > 0;
+  const canShowNotificationsNotice =
+    hasConnections && !hasSosCard && !noticeId && !dismissedIds.includes("notificationsOff");
+  const dismissNotice = (id) => addIdToSlice(store, "dismissedNoticeIds", id);
 
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -40,7 +44,15 @@ export default function MapNotices() {
       {noticeId && (
         <SharingNotice
           noticeId={noticeId}
-          onDismiss={DISMISSIBLE_NOTICE_IDS.includes(noticeId) ? dismissNotice : undefined}
+          onDismiss={
+            DISMISSIBLE_NOTICE_IDS.includes(noticeId) ? () => dismissNotice(noticeId) : undefined
+          }
+          style={floatingShadow}
+        />
+      )}
+      {canShowNotificationsNotice && (
+        <NotificationsOffNotice
+          onDismiss={() => dismissNotice("notificationsOff")}
           style={floatingShadow}
         />
       )}

@@ -26,9 +26,10 @@ export default function MemberDetail({ connection, onRemoved }) {
 
   function getLocationText() {
     if (!fix) return status === "paused" ? t("member.pausedMessage") : t("member.locatingMessage");
+    const fallbackText = address === null ? formatCoordinate(fix) : t("member.findingAddress");
     return joinDetails(
       place && t("member.atPlace", { place: place.name }),
-      isolateText(address ?? formatCoordinate(fix)),
+      isolateText(address ?? fallbackText),
     );
   }
 

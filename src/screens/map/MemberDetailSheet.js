@@ -5,9 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { UserMinusIcon } from "../../components/icons.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
+import ReceivedSosCard from "../../components/ReceivedSosCard.js";
 import Sheet from "../../components/Sheet.js";
 import SliceGate from "../../components/SliceGate.js";
 import StateMessage from "../../components/StateMessage.js";
+import { useSosSenders } from "../../hooks/useMembers.js";
 import { CONTROL_HEIGHT, spacing } from "../../theme/layout.js";
 import MemberDetail from "./MemberDetail.js";
 
@@ -16,6 +18,7 @@ export default function MemberDetailSheet({ connection, height, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const snapPoints = useMemo(() => [height, "100%"], [height]);
+  const otherSosSenders = useSosSenders().filter(({ id }) => id !== connection?.id);
   return (
     <Sheet
       snapPoints={snapPoints}
@@ -27,6 +30,9 @@ export default function MemberDetailSheet({ connection, height, onClose }) {
       <BottomSheetScrollView testID="member-detail">
         <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
           <OfflineBanner />
+          {otherSosSenders.map((sender) => (
+            <ReceivedSosCard key={sender.id} connection={sender} />
+          ))}
           <SliceGate sliceNames={["connections"]} isCompact>
             {connection ? (
               <MemberDetail connection={connection} onRemoved={onClose} />

@@ -31,6 +31,7 @@ export default function SharingPill() {
     if (isVisibleBySos) return t("sharing.visibleBySos");
     if (!isSharing) return t(`sharing.detail.${status}`);
     if (isRemovalPending) return t("sharing.changePending");
+    if (status === "otherDevice") return t("sharing.detail.otherDevice");
     return viewerIds.length > 0
       ? t("sharing.visibleTo", { count: viewerIds.length })
       : t("sharing.detail.paused");

@@ -100,7 +100,8 @@ export default function PlaceForm({ form, savedPlaceId }) {
             </AppText>
           </View>
           <Slider
-            accessibilityLabel={t("placeEditor.radius")}
+            // The native slider announces its value only as a percentage.
+            accessibilityLabel={joinDetails(t("placeEditor.radius"), formatMeters(radiusM))}
             value={form.formState.defaultValues.radiusM}
             minimumValue={MIN_PLACE_RADIUS_M}
             maximumValue={MAX_PLACE_RADIUS_M}

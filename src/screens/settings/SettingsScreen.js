@@ -26,7 +26,7 @@ export default function SettingsScreen({ navigation }) {
   const { config } = useRuntime();
   const { uid, email } = useSession();
   const displayName = useSessionStore((state) => state.profile.displayName);
-  const { codeRegeneration, dataExport, signOut } = useAccountActions();
+  const { codeRegenerationProps, dataExportProps, signOutProps } = useAccountActions();
   const getLinkProps = (routeName) => ({
     hasChevron: true,
     onPress: () => navigation.navigate(routeName),
@@ -61,9 +61,13 @@ export default function SettingsScreen({ navigation }) {
           title={t("changePassword.title")}
           {...getLinkProps("ChangePassword")}
         />
-        <ListRow icon={RefreshCwIcon} title={t("settings.regenerateCode")} {...codeRegeneration} />
-        <ListRow icon={DownloadIcon} title={t("settings.exportData")} {...dataExport} />
-        <ListRow icon={LogOutIcon} title={t("settings.signOut")} {...signOut} />
+        <ListRow
+          icon={RefreshCwIcon}
+          title={t("settings.regenerateCode")}
+          {...codeRegenerationProps}
+        />
+        <ListRow icon={DownloadIcon} title={t("settings.exportData")} {...dataExportProps} />
+        <ListRow icon={LogOutIcon} title={t("settings.signOut")} {...signOutProps} />
       </Card>
       <Card>
         <ListRow

@@ -3,7 +3,7 @@ import { formatInviteCode } from "../../../functions/domain/inviteCode.js";
 import { useConfirmation } from "../../hooks/useConfirmation.js";
 import { useFormatters } from "../../hooks/useFormatters.js";
 import { useRequest } from "../../hooks/useRequest.js";
-import { useRuntime } from "../../hooks/useRuntime.js";
+import { useRuntime, useTrackerStore } from "../../hooks/useRuntime.js";
 import { useSession } from "../../hooks/useSession.js";
 import { signOutUser } from "../../services/authService.js";
 import { regenerateInviteCode } from "../../services/inviteService.js";
@@ -25,24 +25,26 @@ export function useAccountActions() {
   const { device, firebase, tracker } = useRuntime();
   const { store } = useSession();
   const confirmAction = useConfirmation();
+  const hasOwnSos = useTrackerStore(({ sos }) => sos.status !== "idle");
 
-  const codeRegeneration = useRowRequest(async () => {
+  const codeRegenerationProps = useRowRequest(async () => {
     if (!(await confirmAction("dialogs.regenerateCode"))) return;
     const { code } = await regenerateInviteCode(firebase);
     showToast(t("settings.codeRegenerated", { code: isolateText(formatInviteCode(code)) }));
   });
 
-  const dataExport = useRowRequest(async () => {
+  const dataExportProps = useRowRequest(async () => {
     await device.shareSheet.shareJsonFile(EXPORT_FILE_NAME, await exportUserData(firebase));
   });
 
-  const signOut = useRowRequest(async () => {
-    if (!(await confirmAction("dialogs.signOut", { isDestructive: true }))) return;
+  const signOutProps = useRowRequest(async () => {
+    const context = hasOwnSos ? "sos" : undefined;
+    if (!(await confirmAction("dialogs.signOut", { context, isDestructive: true }))) return;
     await tracker.prepareSignOut();
     const { pushToken } = store.getState();
     if (pushToken) await unregisterPushToken(firebase, pushToken);
     await signOutUser(firebase);
   });
 
-  return { codeRegeneration, dataExport, signOut };
+  return { codeRegenerationProps, dataExportProps, signOutProps };
 }

@@ -25,6 +25,7 @@ function ViewerChoice({ connection }) {
       leading={<MemberAvatar connection={connection} />}
       title={getMemberName(connection)}
       subtitle={isRemovalPending && t("sharing.detail.pausing")}
+      switchLabel={t("member.canSeeMe", { name: getMemberName(connection) })}
       value={isViewer}
       onValueChange={setIsViewer}
     />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Notice from "../../components/Notice.js";
 import Page from "../../components/Page.js";
 import SliceGate from "../../components/SliceGate.js";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useTrackerStore } from "../../hooks/useRuntime.js";
 import SosProgress from "./SosProgress.js";
 import SosTrigger from "./SosTrigger.js";
@@ -12,6 +13,9 @@ export default function SosScreen() {
   const { status, hasFailedAttempt } = useTrackerStore((state) => state.sos);
   // Scrolling would cancel the hold of an unsteady finger.
   const [isHolding, setIsHolding] = useState(false);
+  const isRefused = status === "idle" && hasFailedAttempt;
+  useAnnouncement(isRefused && t("sos.notSent"));
+
   return (
     <Page
       isScrollEnabled={!isHolding}
@@ -20,7 +24,7 @@ export default function SosScreen() {
       {status === "cancelling" && (
         <Notice title={t("sos.cancelling.title")} message={t("sos.cancelling.message")} />
       )}
-      {status === "idle" && hasFailedAttempt && <Notice tone="danger" title={t("sos.notSent")} />}
+      {isRefused && <Notice tone="danger" title={t("sos.notSent")} />}
       {status === "idle" || status === "cancelling" ? (
         <SliceGate sliceNames={["connections"]}>
           <SosTrigger onHoldChange={setIsHolding} />

@@ -213,7 +213,7 @@ describe("signing out", () => {
   test("prepareSignOut rejects offline", async () => {
     const { tracker } = await startPhone({ isOnline: false });
 
-    await expect(tracker.prepareSignOut()).rejects.toMatchObject({ code: "unavailable" });
+    await expect(tracker.prepareSignOut()).rejects.toMatchObject({ code: "offline" });
   });
 
   test("stop ends every timer, listener and OS update", async () => {

@@ -179,7 +179,7 @@ describe("the user's last choice takes precedence", () => {
     const phone = await goOfflineWithQueuedPosition();
     await phone.tracker.removeViewer("dad");
 
-    await expect(phone.tracker.addViewer("dad")).rejects.toMatchObject({ code: "unavailable" });
+    await expect(phone.tracker.addViewer("dad")).rejects.toMatchObject({ code: "offline" });
     phone.setOnline(true);
     await advanceTime(MINUTE_MS);
 
