@@ -9,7 +9,7 @@ export const PROJECT_ID = "demo-porchlight";
 /** The ports in firebase.dev.json. */
 export const EMULATOR_PORTS = { auth: 9099, firestore: 8080, functions: 5001 };
 
-const LOOPBACK_HOST = "127.0.0.1";
+export const LOOPBACK_HOST = "127.0.0.1";
 
 /** Returns the base URL of invite links: the emulated serveWebPages function on `host`. */
 export function getEmulatorLinkBaseUrl(host = LOOPBACK_HOST) {

@@ -4,7 +4,7 @@ import { setLogLevel } from "firebase/firestore/lite";
 import { DEMO_PASSWORD } from "./demo/logins.js";
 import { seedDemoFamily } from "./demo/seedDemoFamily.js";
 import { startDemoMovement } from "./demo/startDemoMovement.js";
-import { EMULATOR_PORTS, PROJECT_ID } from "./emulatorClients.js";
+import { EMULATOR_PORTS, LOOPBACK_HOST, PROJECT_ID } from "./emulatorClients.js";
 import { forwardPort } from "./launcher/forwardPort.js";
 import { startServerProcess } from "./launcher/startServerProcess.js";
 import {
@@ -14,7 +14,6 @@ import {
 } from "./launcher/startupChecks.js";
 import { OFFLINE_ENVIRONMENT } from "./offlineEnvironment.js";
 
-const LOOPBACK_HOST = "127.0.0.1";
 const PORTS = { ...EMULATOR_PORTS, metro: 8081 };
 const ENVIRONMENT = { ...process.env, ...OFFLINE_ENVIRONMENT };
 

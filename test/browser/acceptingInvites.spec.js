@@ -1,7 +1,7 @@
 import { getEmulatorLinkBaseUrl } from "../../dev/emulatorClients.js";
 import { buildInviteLink } from "../../functions/domain/inviteCode.js";
 import { EMPTY_CIRCLE_TEXT, expect, test } from "./support/appFixtures.js";
-import { readFix, readProfile } from "./support/serverState.js";
+import { readFix, readProfile, readShare } from "./support/serverState.js";
 
 async function createInviteLink(inviter) {
   const { code } = await inviter.call("createInvite", { channel: "link" });
@@ -136,7 +136,7 @@ test("someone who joins with a personal code sees its owner only after the share
 }) => {
   const alicePhone = await openApp(alice);
   await alicePhone.toggleSharing();
-  await expect.poll(() => readFix(alice)).not.toBeNull();
+  await expect.poll(() => readShare(alice)).toMatchObject({ state: "active" });
   const { inviteCode } = await readProfile(alice);
   await bob.call("acceptInvite", { code: inviteCode, shouldShareLocation: false });
   const bobPhone = await openApp(bob);

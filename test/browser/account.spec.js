@@ -98,33 +98,46 @@ test("the language syncs to a second device", async ({ openApp, alice }) => {
   await expect(tablet.findTab("Einstellungen")).toBeVisible();
 });
 
-test("a password change signs out the other device and drops its push token", async ({
-  openApp,
-  alice,
-}) => {
-  const newPassword = "a new password";
+const NEW_PASSWORD = "a new password";
+
+async function changePasswordWithTwoDevices(openApp, alice) {
   const tablet = await openApp(alice);
   const tabletSignedInAtMs = Date.now();
   const phone = await openApp(alice);
   await phone.openTab("Settings");
   await phone.pressRow("Change password");
   await phone.fillField("Current password", alice.password);
-  await phone.fillField("New password", newPassword);
+  await phone.fillField("New password", NEW_PASSWORD);
   // Auth revokes only the tokens that it issued in an earlier second.
   await waitUntil(() => Date.now() > tabletSignedInAtMs + SECOND_MS);
-
   await phone.pressButton("Change password");
+  await expect(phone.findRow(alice.email)).toBeVisible();
+  return { phone, tablet };
+}
+
+test("a password change signs out the other device", async ({ openApp, alice }) => {
+  const { tablet } = await changePasswordWithTwoDevices(openApp, alice);
 
   await expectWelcome(tablet);
-  await expect(phone.findRow(alice.email)).toBeVisible();
+});
+
+test("a password change removes the other device's push token", async ({ openApp, alice }) => {
+  const { phone } = await changePasswordWithTwoDevices(openApp, alice);
+
   const { pushToken } = await phone.getState();
   expect((await readProfile(alice)).pushTokens).toEqual([pushToken]);
+});
+
+test("a changed password signs in", async ({ openApp, alice }) => {
+  const { tablet } = await changePasswordWithTwoDevices(openApp, alice);
+
   await tablet.pressButton("Sign in");
-  await tablet.submitSignIn({ email: alice.email, password: newPassword });
+  await tablet.submitSignIn({ email: alice.email, password: NEW_PASSWORD });
+
   await expect(tablet.findText("Before you start")).toBeVisible();
 });
 
-test("the export hands the user's data to the share sheet as JSON", async ({
+test("the export passes the user's data to the share sheet as JSON", async ({
   openApp,
   alice,
   bob,

@@ -55,9 +55,11 @@ test("passing through a place while offline gives no event", async ({ openApp, a
 
   await phone.setOnline(false);
   for (const distanceM of [500, 50, 600]) await phone.moveAfterThrottle(offsetFromHome(distanceM));
-  // The low-battery event shows that the trigger has processed the uploaded fix.
-  await phone.setBattery(5);
   await phone.setOnline(true);
+  await expect.poll(() => readFix(bob)).toMatchObject(offsetFromHome(600));
+  // The low-battery event shows that the trigger has processed a later fix.
+  await phone.setBattery(5);
+  await phone.moveAfterThrottle(offsetFromHome(900));
 
   const listEventTypes = async () =>
     (await listRecords("alertEvents", "recipientId", alice.uid)).map(({ type }) => type).sort();

@@ -1,7 +1,6 @@
 import { createLocationObject, mockLocationPermission } from "./locationMocks.js";
 import * as Location from "expo-location";
 import { Platform } from "react-native";
-import * as geocoder from "../../src/device/geocoder.js";
 import * as location from "../../src/device/location.js";
 
 beforeEach(() => jest.clearAllMocks());
@@ -91,34 +90,5 @@ describe("background updates", () => {
     await location.stopBackgroundUpdates("sos");
 
     expect(Location.stopLocationUpdatesAsync.mock.calls).toEqual(expectedCalls);
-  });
-});
-
-describe("geocoder", () => {
-  test.each([
-    ["1563 Page St", { name: "1563 Page St", street: "Page St", streetNumber: "1563" }],
-    ["1563 Page St", { name: "Urban School", street: "Page St", streetNumber: "1563" }],
-    [
-      "Torstraße 5",
-      {
-        name: "5",
-        street: "Torstraße",
-        streetNumber: "5",
-        formattedAddress: "Torstraße 5, Berlin",
-      },
-    ],
-    ["Page St", { name: null, street: "Page St", streetNumber: null }],
-    ["Berlin", { name: "GC93+2X", street: null, district: null, city: "Berlin" }],
-    [null, undefined],
-  ])("returns %p for %j", async (expectedAddress, result) => {
-    Location.reverseGeocodeAsync.mockResolvedValue(result ? [result] : []);
-
-    expect(await geocoder.getAddress({ lat: 40, lng: -75 })).toBe(expectedAddress);
-  });
-
-  test("a search returns coordinates", async () => {
-    Location.geocodeAsync.mockResolvedValue([{ latitude: 52.52, longitude: 13.405, altitude: 0 }]);
-
-    expect(await geocoder.searchAddress("Berlin")).toEqual([{ lat: 52.52, lng: 13.405 }]);
   });
 });

@@ -11,7 +11,7 @@ import {
 } from "../support/backend.js";
 import { seedDocuments } from "../support/rulesProject.js";
 
-// Each test asserts that the database is unchanged, so all of them share one fixture.
+// No test changes the database, so all of them share one fixture.
 setUpBackend({ clearHook: beforeAll });
 
 const CODE = "K7QM4XPD";

@@ -1,6 +1,5 @@
 import { doc, serverTimestamp, setDoc, updateDoc } from "firebase/firestore/lite";
 import {
-  connectUsers,
   createTestClient,
   createTestUser,
   disposeTestUsers,
@@ -12,10 +11,23 @@ import {
 
 let alice, bob;
 
+// acceptInvite would fire onShareUpdated, which could then do the work of the trigger under test.
+function seedConnection(owner, member, memberDisplayName) {
+  return getAdminFirestore().doc(`connections/${owner.uid}_${member.uid}`).set({
+    ownerId: owner.uid,
+    memberId: member.uid,
+    status: "accepted",
+    nickname: null,
+    memberDisplayName,
+    memberShareState: "paused",
+    memberSosId: null,
+  });
+}
+
 beforeEach(async () => {
   alice = await createTestUser({ displayName: "Alice" });
   bob = await createTestUser({ displayName: "Bob" });
-  await connectUsers(alice, bob);
+  await Promise.all([seedConnection(alice, bob, "Bob"), seedConnection(bob, alice, "Alice")]);
 });
 
 afterAll(disposeTestUsers);
@@ -27,6 +39,7 @@ function getBobReference(collectionName) {
 function activateShare() {
   return updateDoc(getBobReference("shares"), {
     state: "active",
+    viewerIds: [alice.uid],
     reportingDeviceId: "phone",
     updatedAt: serverTimestamp(),
   });

@@ -106,7 +106,7 @@ describe("member options", () => {
     expect(app.getLastDialog().message).toMatch(/open invites will be cancelled/);
   });
 
-  test("Remove closes the options", async () => {
+  test("Remove requests removeConnection and closes the options", async () => {
     const { backend } = await openOptions();
     await pressButton("Remove from circle");
     await runAction(() => backend.setRecords({ connections: [DAD] }));

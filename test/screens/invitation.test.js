@@ -1,11 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { INVITE_CODE, USER, buildError, buildProfile, buildRefusal } from "../support/records.js";
-import { getButton, getSwitch, pressButton, runAction } from "./support/actions.js";
+import { getButton, getHeading, getSwitch, pressButton, runAction } from "./support/actions.js";
 import { INVITE_LINK, launchApp, relaunchApp } from "./support/launchApp.js";
 
 const ACCEPT_AND_SHARE = "Accept and share my location";
 const ACCEPT_ONLY = "Accept without sharing yet";
-const getHeading = (name) => screen.getByRole("heading", { name });
 
 describe("invite link", () => {
   test("opens the invitation at a cold start", async () => {

@@ -41,13 +41,22 @@ describe("personal code", () => {
     expect(app.getCalls("copyText")).toEqual([["PERS2345"]]);
   });
 
-  test("is requested again when it expires, with Retry after a failure", async () => {
-    const { backend } = await openInvite("Code");
-    backend.services.getInviteCode
-      .mockRejectedValueOnce(buildError("functions/unavailable"))
-      .mockResolvedValue(buildInvite(INVITE_CODE));
+  function expirePersonalCode(backend) {
+    backend.services.getInviteCode.mockResolvedValue(buildInvite(INVITE_CODE));
     const expiredInvite = buildInvite("PERS2345", { channel: "code", expiresAtMs: NOW_MS });
-    await runAction(() => backend.setRecords({ invites: [expiredInvite] }));
+    return runAction(() => backend.setRecords({ invites: [expiredInvite] }));
+  }
+
+  test("is requested again when it expires", async () => {
+    const { backend } = await openInvite("Code");
+    await expirePersonalCode(backend);
+    expect(screen.getByText("K7QM 4XPD")).toBeOnTheScreen();
+  });
+
+  test("is requested again on Retry after a failure", async () => {
+    const { backend } = await openInvite("Code");
+    backend.services.getInviteCode.mockRejectedValueOnce(buildError("functions/unavailable"));
+    await expirePersonalCode(backend);
     await pressButton("Retry");
     expect(screen.getByText("K7QM 4XPD")).toBeOnTheScreen();
   });

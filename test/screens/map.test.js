@@ -18,6 +18,7 @@ import {
   advanceTime,
   emitEvent,
   getButton,
+  getMemberDetail,
   pressAndroidBackButton,
   pressButton,
   queryButton,
@@ -27,7 +28,6 @@ import { fitCoordinates } from "./support/fakeViews.js";
 import { launchApp } from "./support/launchApp.js";
 
 const getPin = () => screen.getByTestId("pin-mom");
-const getDetail = () => screen.getByTestId("member-detail");
 const getRow = (name) => within(screen.getByTestId("member-list")).getByRole("button", { name });
 const openDetail = (name = "Ana Reyes") => emitEvent(getRow(name), "press");
 const setFixes = ({ backend }, fixes) => runAction(() => backend.setRecords({ fixes }));
@@ -159,8 +159,8 @@ describe("paused member", () => {
 
   test("has no location data in Member detail", async () => {
     await openDetail();
-    expect(getDetail()).toHaveTextContent(/Paused/);
-    expect(getDetail()).not.toHaveTextContent(LOCATION_DATA);
+    expect(getMemberDetail()).toHaveTextContent(/Paused/);
+    expect(getMemberDetail()).not.toHaveTextContent(LOCATION_DATA);
   });
 });
 
@@ -169,7 +169,7 @@ describe("Member detail", () => {
     await launchWithFix({ charging: true });
     await emitEvent(getPin(), "press");
     for (const text of [/1563 Page St/, /2 min ago/, /± 33 ft/, /56%/, /Charging/]) {
-      expect(getDetail()).toHaveTextContent(text);
+      expect(getMemberDetail()).toHaveTextContent(text);
     }
   });
 
@@ -190,11 +190,11 @@ describe("Member detail", () => {
     });
   }
 
-  test("says so when the connection ends while it is open", async () => {
+  test("shows a message if the connection is removed while it is open", async () => {
     const { backend } = await launchWithFix();
     await openDetail();
     await runAction(() => backend.setRecords({ connections: [DAD] }));
-    expect(getDetail()).toHaveTextContent(/You’re no longer connected/);
+    expect(getMemberDetail()).toHaveTextContent(/You’re no longer connected/);
   });
 
   test("closes after the user removes the member", async () => {
@@ -235,7 +235,7 @@ describe("address", () => {
     await openDetail();
     jest.spyOn(app.device.geocoder, "getAddress").mockReturnValue(new Promise(() => {}));
     await setFixes(app, { mom: buildFix({ lat: 41 }) });
-    expect(getDetail()).toHaveTextContent(/Finding the address…/);
+    expect(getMemberDetail()).toHaveTextContent(/Finding the address…/);
   });
 
   test("falls back to the coordinates if the lookup fails", async () => {
@@ -243,6 +243,6 @@ describe("address", () => {
     await openDetail();
     jest.spyOn(app.device.geocoder, "getAddress").mockRejectedValue(buildError("rate-limited"));
     await setFixes(app, { mom: buildFix({ lat: 41 }) });
-    expect(getDetail()).toHaveTextContent(/41\.00000, -75\.00000/);
+    expect(getMemberDetail()).toHaveTextContent(/41\.00000, -75\.00000/);
   });
 });

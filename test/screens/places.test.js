@@ -197,7 +197,7 @@ describe("place detail", () => {
     expect(screen.getByText("No places yet")).toBeOnTheScreen();
   });
 
-  test("does not stay loading if another device deletes the place during an edit", async () => {
+  test("returns to the list on Back if another device deleted the place during an edit", async () => {
     const { backend } = await openDetail();
     await pressButton("Edit place");
     await runAction(() => backend.setRecords({ places: [] }));

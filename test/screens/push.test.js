@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 import { USER, buildError, buildProfile } from "../support/records.js";
-import { openTab, pressButton, queryButton, resumeAppAfter, runAction } from "./support/actions.js";
+import {
+  getMemberDetail,
+  openTab,
+  pressButton,
+  queryButton,
+  resumeAppAfter,
+  runAction,
+} from "./support/actions.js";
 import { launchApp, relaunchApp } from "./support/launchApp.js";
 
 describe("push token", () => {
@@ -81,14 +88,13 @@ describe("the Map’s notice that notifications are off", () => {
 
 describe("push tap", () => {
   const arrivalTap = { type: "arrive", memberId: "mom" };
-  const getDetail = () => screen.getByTestId("member-detail");
 
   test("opens Member detail from another screen", async () => {
     const app = await launchApp();
     await openTab("Settings");
     await pressButton("About");
     await runAction(() => app.emitPushTap(arrivalTap));
-    expect(getDetail()).toHaveTextContent(/Ana Reyes/);
+    expect(getMemberDetail()).toHaveTextContent(/Ana Reyes/);
   });
 
   test("opens the same Member detail again after it was closed", async () => {
@@ -96,7 +102,7 @@ describe("push tap", () => {
     await runAction(() => app.emitPushTap(arrivalTap));
     await pressButton("Close");
     await runAction(() => app.emitPushTap(arrivalTap));
-    expect(getDetail()).toHaveTextContent(/Ana Reyes/);
+    expect(getMemberDetail()).toHaveTextContent(/Ana Reyes/);
   });
 
   test("that started the app opens Member detail once the user is known", async () => {
@@ -106,7 +112,7 @@ describe("push tap", () => {
       return () => {};
     });
     await runAction(() => backend.setRecords({ user: USER }));
-    expect(getDetail()).toHaveTextContent(/Ana Reyes/);
+    expect(getMemberDetail()).toHaveTextContent(/Ana Reyes/);
   });
 
   test("for an accepted invite opens Circle", async () => {

@@ -175,12 +175,17 @@ describe("account deletion", () => {
     expect(backend.getRequests("deleteUserAccount")).toEqual([]);
   });
 
-  test("returns to Welcome and leaves the uid nowhere in storage", async () => {
+  test("returns to Welcome", async () => {
+    await openSettings();
+    await submitDeletion(" delete ");
+    expect(getButton("Create an account")).toBeOnTheScreen();
+  });
+
+  test("removes the uid from storage", async () => {
     const { storage } = (await openSettings()).device;
     await submitDeletion(" delete ");
     const keys = await storage.getAllKeys();
     const values = await Promise.all(keys.map(storage.getItem));
-    expect(getButton("Create an account")).toBeOnTheScreen();
     expect([...keys, ...values].join()).not.toContain(USER.uid);
   });
 

@@ -14,6 +14,7 @@ import {
   advanceTime,
   emitEvent,
   getButton,
+  getHeading,
   openTab,
   openVisibility,
   pressButton,
@@ -23,7 +24,6 @@ import {
 import { launchApp, relaunchApp } from "./support/launchApp.js";
 
 const HOLD_DURATION_MS = 2 * SECOND_MS;
-const getHeading = (name) => screen.getByRole("heading", { name });
 const isSosActive = ({ backend }) => backend.trackingServer.sosSession?.active ?? false;
 
 async function openSos(options) {

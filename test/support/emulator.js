@@ -7,6 +7,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { deleteApp } from "firebase/app";
 import { createUserWithEmailAndPassword } from "firebase/auth";
 import { createEmulatorClients, EMULATOR_PORTS, PROJECT_ID } from "../../dev/emulatorClients.js";
+import { decodeSnapshot } from "../../functions/database/records.js";
 import { callFunction } from "../../src/services/requests.js";
 
 const POLL_INTERVAL_MS = 25;
@@ -30,6 +31,10 @@ export function getAdminAuth() {
   return getAuth(getAdminApp());
 }
 
+export async function readRecord(path) {
+  return decodeSnapshot(await getAdminFirestore().doc(path).get());
+}
+
 /** Returns a signed-out client: `{ firebase, call(functionName, input) }`. */
 export function createTestClient() {
   const firebase = createEmulatorClients({ appName: randomUUID() });
@@ -37,20 +42,14 @@ export function createTestClient() {
   return { firebase, call: (functionName, input) => callFunction(firebase, functionName, input) };
 }
 
-/** Returns a signed-in client of a new Auth user that has no profile. */
-export async function createTestAccount() {
+/** Returns `{ uid, email, password, firebase, call }` for a new user with a profile. */
+export async function createTestUser({ displayName = "Test User", language = "en" } = {}) {
   const client = createTestClient();
   const email = `${randomUUID()}@example.com`;
   const password = randomUUID();
   const { user } = await createUserWithEmailAndPassword(client.firebase.auth, email, password);
+  await client.call("createProfile", { displayName, language });
   return { ...client, uid: user.uid, email, password };
-}
-
-/** Returns `{ uid, email, password, firebase, call }` for a new user with a profile. */
-export async function createTestUser({ displayName = "Test User", language = "en" } = {}) {
-  const account = await createTestAccount();
-  await account.call("createProfile", { displayName, language });
-  return account;
 }
 
 /** Connects two test users through a single-use invite, so each is in the other's viewerIds. */

@@ -5,7 +5,7 @@ import { offsetCoordinate } from "../../../functions/domain/geometry.js";
 import { uploadFix } from "../../../src/services/fixService.js";
 import { createPlaceId } from "../../../src/services/placeService.js";
 import { activateShare } from "../../../src/services/shareService.js";
-import { getAdminFirestore, waitUntil } from "../../support/emulator.js";
+import { getAdminFirestore, readRecord, waitUntil } from "../../support/emulator.js";
 
 export const NODE_DEVICE_ID = "node-client";
 /** Also the initial position of every simulated phone. */
@@ -13,10 +13,6 @@ export const HOME = DEMO_PLACES.home.coordinate;
 
 export function offsetFromHome(northM) {
   return offsetCoordinate(HOME, { northM });
-}
-
-export async function readRecord(path) {
-  return decodeSnapshot(await getAdminFirestore().doc(path).get());
 }
 
 export async function listRecords(collectionName, field, value) {

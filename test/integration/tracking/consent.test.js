@@ -1,9 +1,10 @@
 import { setLogLevel } from "firebase/firestore/lite";
 import { acknowledgeSos } from "../../../src/services/sosService.js";
+import { readRecord } from "../../support/emulator.js";
 import {
   createConnectedUsers,
   disposePhones,
-  readDocument,
+  hasUploaded,
   readFixAsViewer,
   startPhone,
   startSharingPhone,
@@ -22,27 +23,30 @@ beforeEach(async () => {
 });
 afterEach(disposePhones);
 
+const isPauseDelivered = ({ pendingWithdrawals }) => !pendingWithdrawals.isPausePending;
+
 async function deliverPause({ tracker, waitForStore }) {
   await tracker.pauseSharing();
-  await waitForStore(({ pendingWithdrawals }) => !pendingWithdrawals.isPausePending);
+  await waitForStore(isPauseDelivered);
 }
 
 test("a pause deletes the fix and records the user's intent", async () => {
-  await phone.moveTo(0);
+  await phone.uploadFirstPosition(0);
 
   await deliverPause(phone);
 
-  expect(await readDocument("locationFixes", users.sharer)).toBeUndefined();
-  expect(await readDocument("users", users.sharer)).toMatchObject({ sharingEnabled: false });
+  expect(await readRecord(`locationFixes/${users.sharer.uid}`)).toBeUndefined();
+  expect(await readRecord(`users/${users.sharer.uid}`)).toMatchObject({ sharingEnabled: false });
 });
 
 test("a revoked permission sets the Share off and keeps sharingEnabled", async () => {
   phone.setLocationPermission({ status: "denied" });
 
   await phone.tracker.handleBackgroundPositions([]);
+  await phone.waitForStore(isPauseDelivered);
 
-  expect(await readDocument("shares", users.sharer)).toMatchObject({ state: "off" });
-  expect(await readDocument("users", users.sharer)).toMatchObject({ sharingEnabled: true });
+  expect(await readRecord(`shares/${users.sharer.uid}`)).toMatchObject({ state: "off" });
+  expect(await readRecord(`users/${users.sharer.uid}`)).toMatchObject({ sharingEnabled: true });
 });
 
 test("a viewer switched off offline cannot read the fix sent after a restart", async () => {
@@ -52,7 +56,7 @@ test("a viewer switched off offline cannot read the fix sent after a restart", a
   await phone.tracker.stop();
 
   const restartedPhone = await startPhone(users.sharer, { storage: phone.storage });
-  await restartedPhone.waitForStore(({ lastUploadAtMs }) => lastUploadAtMs);
+  await restartedPhone.waitForStore(hasUploaded);
 
   await expect(readFixAsViewer(users)).rejects.toMatchObject(DENIED);
 });
@@ -61,7 +65,7 @@ test("a viewer switched off and on again reads the fix", async () => {
   await phone.tracker.removeViewer(users.viewer.uid, { shouldKeepSos: true });
   await phone.tracker.addViewer(users.viewer.uid);
 
-  await phone.moveTo(0);
+  await phone.uploadFirstPosition(0);
 
   expect(await readFixAsViewer(users)).toMatchObject({ lat: 40 });
 });
@@ -70,7 +74,7 @@ test("an immediate resume after a pause leaves this device sharing", async () =>
   await phone.tracker.pauseSharing();
   await phone.tracker.activateSharing({ viewerIds: [users.viewer.uid] });
 
-  await phone.moveTo(0);
+  await phone.uploadFirstPosition(0);
 
   expect(await readFixAsViewer(users)).toMatchObject({ lat: 40 });
 });
@@ -90,7 +94,7 @@ describe("an SOS while paused", () => {
     await deliverPause(phone);
     await phone.tracker.startSos();
     await phone.waitForStore(({ sos }) => sos.status === "active");
-    await phone.moveTo(0);
+    await phone.uploadFirstPosition(0);
   });
 
   test("lets the recipient read its fixes", async () => {

@@ -1,9 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
-import { EMULATOR_PORTS } from "../../../dev/emulatorClients.js";
-
-export const LOOPBACK_HOST = "127.0.0.1";
+import { EMULATOR_PORTS, LOOPBACK_HOST } from "../../../dev/emulatorClients.js";
 
 /** Returns the coordinate of the fix that a Firestore REST request writes, or null. */
 function parseFixWrite(body) {

@@ -2,20 +2,21 @@ import { randomUUID } from "node:crypto";
 import { deleteApp } from "firebase/app";
 import { signInWithEmailAndPassword } from "firebase/auth";
 import { connectFirestoreEmulator, doc, getDoc } from "firebase/firestore/lite";
-import { createEmulatorClients } from "../../../dev/emulatorClients.js";
+import { createEmulatorClients, LOOPBACK_HOST } from "../../../dev/emulatorClients.js";
 import { createTracker } from "../../../src/tracking/createTracker.js";
 import {
   connectUsers,
   createTestUser,
   disposeTestUsers,
-  getAdminFirestore,
   waitUntil,
 } from "../../support/emulator.js";
 import { createFakeDevice } from "../../support/fakeDevice.js";
 import { createPosition } from "../../support/testPositions.js";
-import { LOOPBACK_HOST, startFaultProxy } from "./faultProxy.js";
+import { startFaultProxy } from "./faultProxy.js";
 
 const phones = [];
+
+export const hasUploaded = ({ lastUploadAtMs }) => lastUploadAtMs !== null;
 
 export async function createConnectedUsers() {
   const [sharer, viewer] = await Promise.all([createTestUser(), createTestUser()]);
@@ -44,6 +45,11 @@ export async function startPhone(user, deviceOptions) {
     tracker,
     moveTo: (northM) => tracker.handleBackgroundPositions([createPosition(northM, Date.now())]),
     waitForStore: (predicate) => waitUntil(() => predicate(tracker.store.getState())),
+    /** Like `moveTo`, but waits for the phone's first successful upload. */
+    async uploadFirstPosition(northM) {
+      await phone.moveTo(northM);
+      await phone.waitForStore(hasUploaded);
+    },
   };
   phones.push(phone);
   await tracker.start(user.uid);
@@ -69,8 +75,4 @@ export async function disposePhones() {
 /** Reads the sharer's fix as the viewer, under the rules. */
 export async function readFixAsViewer({ sharer, viewer }) {
   return (await getDoc(doc(viewer.firebase.liteFirestore, "locationFixes", sharer.uid))).data();
-}
-
-export async function readDocument(collectionName, user) {
-  return (await getAdminFirestore().collection(collectionName).doc(user.uid).get()).data();
 }

@@ -19,6 +19,8 @@ export async function emitEvent(element, eventName, ...args) {
 
 export const getButton = (name) => screen.getByRole("button", { name });
 export const queryButton = (name) => screen.queryByRole("button", { name });
+export const getHeading = (name) => screen.getByRole("heading", { name });
+export const getMemberDetail = () => screen.getByTestId("member-detail");
 export const getSwitch = (name) => screen.getByRole("switch", { name });
 
 export const pressButton = (name) => emitEvent(getButton(name), "press");

@@ -7,7 +7,7 @@ import { createFakeDevice } from "../../support/fakeDevice.js";
 import { createFakePlacesIndex } from "../../support/fakePlacesIndex.js";
 import { installFakeBackend } from "../../support/fakeBackend.js";
 import { INVITE_CODE, NOW_MS, USER } from "../../support/records.js";
-import { advanceTime, runAction } from "./actions.js";
+import { advanceTime, pressControl, runAction } from "./actions.js";
 import { fakeViews } from "./fakeViews.js";
 
 const LINK_BASE_URL = "https://porchlight.example";
@@ -47,5 +47,12 @@ export async function relaunchApp(app, options) {
 export async function launchSharingApp({ viewerIds = ["mom", "dad"], ...options } = {}) {
   const app = await launchApp(options);
   await runAction(() => app.runtime.tracker.activateSharing({ viewerIds }));
+  return app;
+}
+
+/** Presses the buttons and tabs named in `path`, starting from the first screen. */
+export async function openScreen(path, options) {
+  const app = await launchApp(options);
+  for (const name of path) await pressControl(name);
   return app;
 }

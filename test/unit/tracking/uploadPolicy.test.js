@@ -39,7 +39,7 @@ test.each([
   ],
   ["a position recorded next year", { northM: 500, recordedAtMs: START_MS + 365 * DAY_MS }, false],
   ["a position after the clock was set back an hour", { elapsedMs: -HOUR_MS }, true],
-])("queues or drops %s", (description, input, expectedIsQueued) => {
+])("%s, as %j, gives isQueued=%s", (description, input, expectedIsQueued) => {
   expect(planPosition(input).queuedPosition !== null).toBe(expectedIsQueued);
 });
 

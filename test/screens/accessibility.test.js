@@ -1,62 +1,16 @@
 import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
-import * as pinModule from "../../src/components/Pin.js";
 import {
   DAD,
   INVITE_CODE,
-  MOM,
   MOM_WITH_SOS,
   buildConnection,
-  buildError,
   buildEvent,
   buildFix,
   buildInvite,
   buildPlace,
 } from "../support/records.js";
-import {
-  getButton,
-  openVisibility,
-  pressButton,
-  pressControl,
-  runAction,
-  setSwitch,
-} from "./support/actions.js";
-import { launchApp, launchSharingApp } from "./support/launchApp.js";
-
-/** Presses the buttons and tabs named in `path`, starting from the first screen. */
-async function openScreen(path, options) {
-  const app = await launchApp(options);
-  for (const name of path) await pressControl(name);
-  return app;
-}
-
-describe.each([
-  ["Map", [], "connections", "No one is sharing yet — invite someone"],
-  ["Circle", ["Circle"], "connections", "No one in your circle yet"],
-  ["Places", ["Places"], "places", "No places yet"],
-  ["Alerts", ["Alerts"], "newestEvents", "No alerts yet"],
-  ["SOS", ["SOS"], "connections", "No one to alert yet"],
-  ["Who can see me", ["Settings", "Who can see me"], "connections", "No one can see you"],
-])("%s", (title, path, recordName, emptyText) => {
-  test("shows a skeleton, and not the empty state, while it loads", async () => {
-    await openScreen(path, { records: { [recordName]: undefined } });
-    expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
-    expect(screen.queryByText(emptyText)).not.toBeOnTheScreen();
-  });
-
-  test("reaches the empty state on Retry after an error", async () => {
-    const { backend } = await openScreen(path, {
-      records: { [recordName]: buildError("unknown") },
-    });
-    await runAction(() => backend.setRecords({ [recordName]: [] }));
-    await pressButton("Retry");
-    expect(screen.getByText(emptyText)).toBeOnTheScreen();
-  });
-
-  test("says that it is offline if it has no stored data", async () => {
-    await openScreen(path, { records: { [recordName]: undefined }, isOnline: false });
-    expect(screen.getByText("You’re offline. Connect and try again.")).toBeOnTheScreen();
-  });
-});
+import { openVisibility, pressButton, setSwitch } from "./support/actions.js";
+import { launchApp, launchSharingApp, openScreen } from "./support/launchApp.js";
 
 describe("every control has a role and an accessible name", () => {
   const signedOut = { records: { user: null } };
@@ -142,25 +96,4 @@ describe("every control has a role and an accessible name", () => {
     await pressButton("Share until");
     assertControlsAccessible();
   });
-});
-
-test("a listener that fails after loading leaves its data under a notice", async () => {
-  const { backend } = await openScreen(["Places"], { records: { places: [buildPlace()] } });
-  await runAction(() => backend.setRecords({ places: buildError("resource-exhausted") }));
-  expect(screen.getByText("Couldn’t update this")).toBeOnTheScreen();
-  expect(getButton("Home")).toBeOnTheScreen();
-});
-
-test("a render error shows a message, and Retry restores the screen", async () => {
-  const logRenderError = jest.spyOn(console, "error").mockImplementation(() => {});
-  const renderPin = jest.spyOn(pinModule, "default").mockImplementation(() => {
-    throw new Error("Simulated render error");
-  });
-  await launchApp({ records: { connections: [MOM], fixes: { mom: buildFix() } } });
-  renderPin.mockRestore();
-  logRenderError.mockRestore();
-
-  expect(screen.getByRole("heading", { name: "Something went wrong" })).toBeOnTheScreen();
-  await pressButton("Retry");
-  expect(getButton("Ana Reyes")).toBeOnTheScreen();
 });
