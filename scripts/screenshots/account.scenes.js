@@ -120,6 +120,20 @@ test("loading and load errors", async ({ openScene, newUser }) => {
   await scene.captureScreen("profile-loading");
 });
 
+test("a listener error after loading", async ({ openScene, family }) => {
+  const scene = await openScene({ user: family.ana });
+  await scene.openTab("places.title");
+  await scene.waitForText("places.saved");
+  // The rules deny a query that does not filter by ownerId.
+  await scene.page.route(/Firestore\/Listen/, (route) =>
+    route.continue({ postData: route.request().postData()?.replaceAll("ownerId", "otherId") }),
+  );
+  await scene.restartApp();
+  await scene.openTab("places.title");
+  await scene.waitForText("common.updateFailed");
+  await scene.captureScreen("places-update-error");
+});
+
 test("a render error", async ({ openScene }) => {
   const scene = await openScene({ expectedErrors: [/normalize/] });
   await scene.waitForText("welcome.consent.title");

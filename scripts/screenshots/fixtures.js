@@ -27,6 +27,8 @@ async function captureStableScreenshot(page, filePath) {
 /** Adds controls that take translation keys, so that one scene runs in every language. */
 function createSceneControls({ page, answerDialog, restartApp }, t, outputDirectory) {
   const findControl = (role, key, values) => page.getByRole(role, { name: t(key, values) }).last();
+  const waitForText = (key, values) =>
+    page.getByText(t(key, values)).filter({ visible: true }).first().waitFor();
   return {
     captureScreen: (name) =>
       captureStableScreenshot(page, path.join(outputDirectory, `${name}.png`)),
@@ -42,8 +44,7 @@ function createSceneControls({ page, answerDialog, restartApp }, t, outputDirect
     fillField: (key, text, values) =>
       page.getByLabel(t(key, values), { exact: true }).last().fill(text),
     chooseInDialog: (key) => answerDialog(t(key)),
-    waitForText: (key, values) =>
-      page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
+    waitForText,
     goBack: () => page.getByLabel(/back$/i).filter({ visible: true }).last().click(),
     async restartWithSlices({ uid }, slices) {
       for (const [name, value] of Object.entries(slices)) {
@@ -51,6 +52,12 @@ function createSceneControls({ page, answerDialog, restartApp }, t, outputDirect
         await page.evaluate(([key, json]) => sessionStorage.setItem(key, json), entry);
       }
       await restartApp({ isOnline: true });
+    },
+    async holdSosButtonUntil(resultKey) {
+      await findControl("button", "dialogs.sendSos.confirm").hover();
+      await page.mouse.down();
+      await waitForText(resultKey);
+      await page.mouse.up();
     },
     stallRequests: (urlPattern) => page.route(urlPattern, () => {}),
   };

@@ -1,12 +1,14 @@
 import { DEMO_PLACES } from "../../dev/demo/geography.js";
 import { offsetCoordinate } from "../../functions/domain/geometry.js";
 import { MAX_CONNECTIONS, MAX_OPEN_INVITES, MAX_PLACES } from "../../functions/domain/limits.js";
+import { HOUR_MS } from "../../functions/domain/time.js";
 import { uploadFix } from "../../src/services/fixService.js";
 import { createPlaceId } from "../../src/services/placeService.js";
 import { activateShare } from "../../src/services/shareService.js";
 import { connectUsers, createTestUser } from "../../test/support/emulator.js";
 import { captureRefusal, test } from "./fixtures.js";
 
+const STALE_MEMBER_INDEX = 1;
 const CENTER = DEMO_PLACES.school.coordinate;
 const GIVEN_NAMES = `Alexandria-Josephine Ben Chloé Dev Emi Farid Gia Hugo Ines Jon Kai Lena Milo
   Nia Omar Pia Quinn Rosa Sven Tara Uma Vik Wen Ximena Yara Zoe`.split(/\s+/);
@@ -26,7 +28,7 @@ async function addSharingMember(viewer, memberIndex, coordinate) {
     accuracyM: 10,
     batteryPct: 100 - memberIndex,
     charging: memberIndex === 0,
-    recordedAtMs: Date.now(),
+    recordedAtMs: Date.now() - (memberIndex === STALE_MEMBER_INDEX ? HOUR_MS : 0),
   });
 }
 

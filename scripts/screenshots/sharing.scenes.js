@@ -1,5 +1,11 @@
 import { startSharing, test } from "./fixtures.js";
 
+function interceptUploads({ page }, handleRoute) {
+  return page.route(/documents:commit/, (route) =>
+    route.request().postData().includes('"recordedAt"') ? handleRoute(route) : route.fallback(),
+  );
+}
+
 test("permission and offline states", async ({ openScene, family }) => {
   const scene = await openScene({ user: family.ana });
   await startSharing(scene);
@@ -49,50 +55,9 @@ test("another device and a wrong clock", async ({ openScene, family }) => {
   await scene.captureScreen("map-wrong-clock");
 });
 
-test("sending an SOS", async ({ openScene, family }) => {
-  const scene = await openScene({ user: family.ana });
-  await scene.pressButton("sos.title");
-  await scene.pressRow("sos.recipients.count", { count: 4 });
-  await scene.captureScreen("sos-recipients");
-  await scene.goBack();
-  await scene.setOnline(false);
-  await scene.page.getByRole("button", { name: scene.t("dialogs.sendSos.confirm") }).hover();
-  await scene.page.mouse.down();
-  await scene.waitForText("sos.retrying.title");
-  await scene.page.mouse.up();
-  await scene.captureScreen("sos-retrying");
-  await scene.setOnline(true);
-  await scene.waitForText("sos.active.title");
-  await family.dad.call("acknowledgeSos", { memberId: family.ana.uid });
-  await scene.waitForText("sos.seenBy", { names: "Dad" });
-  await scene.captureScreen("sos-sent");
-  await scene.goBack();
-  await scene.captureScreen("map-own-sos");
-  await scene.pressButton("sos.view");
-  await scene.changeSystemSettings({ locationPermission: "denied" });
-  await scene.captureScreen("sos-no-location");
-  await scene.changeSystemSettings({ locationPermission: "always" });
-  await scene.setOnline(false);
-  await scene.pressButton("dialogs.cancelSos.confirm");
-  await scene.chooseInDialog("dialogs.cancelSos.confirm");
-  await scene.captureScreen("sos-cancelling");
-});
-
-test("receiving an SOS @main", async ({ openScene, family }) => {
-  await family.leo.call("startSos", { sosId: "demo-sos", deviceId: "demo-phone" });
-  const scene = await openScene({ user: family.ana });
-  await scene.captureScreen("map-sos");
-  await scene.pressRow("alerts.title");
-  await scene.captureScreen("alerts-sos");
-  await scene.pressButton("sos.showOnMap");
-  await scene.captureScreen("member-sos");
-});
-
 test("interrupted sharing", async ({ openScene, newUser }) => {
   const scene = await openScene({ user: newUser });
-  await scene.page.route(/documents:commit/, (route) =>
-    route.request().postData().includes('"recordedAt"') ? route.abort() : route.fallback(),
-  );
+  await interceptUploads(scene, (route) => route.abort());
   await scene.pressSwitch("sharing.switchLabel");
   await scene.waitForText("notices.unreachable.message");
   await scene.captureScreen("map-unreachable");
@@ -101,4 +66,37 @@ test("interrupted sharing", async ({ openScene, newUser }) => {
   await scene.changeSystemSettings({ locationPermission: "always" });
   await scene.waitForText("notices.interrupted.title");
   await scene.captureScreen("map-interrupted");
+});
+
+test("refused uploads", async ({ openScene, family }) => {
+  const scene = await openScene({ user: family.ana });
+  const refusal = { status: 403, json: { error: { status: "PERMISSION_DENIED" } } };
+  await interceptUploads(scene, (route) => route.fulfill(refusal));
+  await startSharing(scene);
+  await scene.waitForText("notices.uploadRefused.message");
+  await scene.captureScreen("map-upload-refused");
+});
+
+test("notifications off", async ({ openScene, family }) => {
+  const scene = await openScene({
+    user: family.ana,
+    phoneState: { notificationPermission: "denied" },
+  });
+  await scene.waitForText("notices.notificationsOff.title");
+  await scene.captureScreen("map-notifications-off");
+});
+
+test("a connection that ends, and one that begins", async ({ openScene, family }) => {
+  const scene = await openScene({ user: family.ana });
+  await scene.tapPush({ data: { type: "arrive", memberId: family.leo.uid } });
+  await family.leo.call("removeConnection", { memberId: family.ana.uid });
+  await scene.waitForText("member.notConnected");
+  await scene.captureScreen("member-not-connected");
+  await scene.pressButton("common.close");
+  await scene.openTab("circle.title");
+  await scene.pressButton("invite.title");
+  const { code } = await family.ana.call("getInviteCode");
+  await family.noor.call("acceptInvite", { code, shouldShareLocation: false });
+  await scene.waitForText("alerts.event.accepted", { name: family.noor.displayName });
+  await scene.captureScreen("invite-joined");
 });
