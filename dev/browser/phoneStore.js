@@ -53,7 +53,7 @@ export function changeSystemSettings(changes) {
   phoneStore.setState({ ...changes, isForeground });
 }
 
-/** Records that the app handed `{ type, ...details }` to the OS. */
+/** Records that the app passed `{ type, ...details }` to the OS. */
 export function appendSystemLog(entry) {
   phoneStore.setState(({ systemLog }) => ({ systemLog: [...systemLog, entry] }));
 }

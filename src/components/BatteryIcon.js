@@ -1,5 +1,5 @@
 import { useTheme } from "../hooks/useTheme.js";
-import { getBatteryColorName, getBatteryLevel } from "../utils/battery.js";
+import { getBatteryColorName, getBatteryCategory } from "../utils/battery.js";
 import {
   BatteryChargingIcon,
   BatteryFullIcon,
@@ -16,6 +16,6 @@ const ICONS_BY_LEVEL = {
 
 export default function BatteryIcon({ fix, size }) {
   const { colors } = useTheme();
-  const Icon = ICONS_BY_LEVEL[getBatteryLevel(fix)];
+  const Icon = ICONS_BY_LEVEL[getBatteryCategory(fix)];
   return <Icon size={size} color={colors[getBatteryColorName(fix)]} />;
 }

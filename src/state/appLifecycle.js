@@ -1,6 +1,6 @@
 import { logError } from "../utils/logError.js";
 import { createSerialQueue } from "../utils/serialQueue.js";
-import { clearUserStorage, createDeviceStorage } from "../utils/userStorage.js";
+import { clearUserStorage, createDeviceStorage } from "../utils/jsonStorage.js";
 import { watchAuthUser } from "./authUser.js";
 import { watchDeviceState } from "./deviceState.js";
 import { watchInviteLinks } from "./inviteLinks.js";

@@ -1,6 +1,6 @@
 import { parseInviteLink } from "../../functions/domain/inviteCode.js";
 import { logError } from "../utils/logError.js";
-import { createDeviceStorage } from "../utils/userStorage.js";
+import { createDeviceStorage } from "../utils/jsonStorage.js";
 
 const CODE_STORAGE_NAME = "pendingInviteCode";
 const HANDLED_FLAG_STORAGE_NAME = "isInitialUrlHandled";

@@ -1,5 +1,5 @@
 import { SUPPORTED_LANGUAGES } from "../../functions/domain/languages.js";
-import { createDeviceStorage } from "../utils/userStorage.js";
+import { createDeviceStorage } from "../utils/jsonStorage.js";
 
 const STORAGE_NAME = "language";
 

@@ -6,7 +6,7 @@ import {
   subscribeToPlaceAlertsAboutUser,
   subscribeToPlaces,
 } from "../services/placeService.js";
-import { createUserStorage } from "../utils/userStorage.js";
+import { createUserStorage } from "../utils/jsonStorage.js";
 import { createAddressCache } from "./addressCache.js";
 import { watchVisibleFixes } from "./fixListeners.js";
 import { watchProfile } from "./profileListener.js";

@@ -4,14 +4,14 @@ import { logError } from "../utils/logError.js";
 import { withTimeout } from "../utils/withTimeout.js";
 import { getPublicState, publishChangedSlices } from "./publicState.js";
 import { createSessionManager } from "./sessionManager.js";
-import { INITIAL_SESSION_STATE } from "./sessionState.js";
+import { INITIAL_TRACKING_STATE } from "./trackingState.js";
 
 // Android releases the job that delivers a background position after 15 s.
 const BACKGROUND_TASK_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** Owns the own Share and SosSession, the location permission and all uploads. */
 export function createTracker({ firebase, device, getNotificationText }) {
-  const store = createStore(() => getPublicState(INITIAL_SESSION_STATE, Date.now()));
+  const store = createStore(() => getPublicState(INITIAL_TRACKING_STATE, Date.now()));
   const onStateChange = (state) => publishChangedSlices(store, getPublicState(state, Date.now()));
   const sessions = createSessionManager({ firebase, device, getNotificationText, onStateChange });
   const { runInSession } = sessions;

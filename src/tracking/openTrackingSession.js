@@ -7,7 +7,7 @@ import { createJob } from "./job.js";
 import { createLocationReader } from "./locationReader.js";
 import { createLocationUpdates } from "./locationUpdates.js";
 import { createServerSync } from "./serverSync.js";
-import { loadSessionState } from "./sessionState.js";
+import { loadTrackingState } from "./trackingState.js";
 import { createShareActions } from "./shareActions.js";
 import { createSosActions } from "./sosActions.js";
 import { createUploadJob } from "./uploader.js";
@@ -24,10 +24,10 @@ export async function openTrackingSession({
   uid,
   onStateChange,
 }) {
-  const sessionState = await loadSessionState(device, uid);
+  const trackingState = await loadTrackingState(device, uid);
   const isInitiallyOnline = await device.network.getIsOnline();
-  const { getState, updateState, subscribeToState, waitUntilPersisted } = sessionState;
-  const session = { firebase, device, getNotificationText, uid, ...sessionState };
+  const { getState, updateState, subscribeToState, waitUntilPersisted } = trackingState;
+  const session = { firebase, device, getNotificationText, uid, ...trackingState };
 
   const serverSync = createServerSync(session);
   const locationReader = createLocationReader(session, serverSync);

@@ -1,8 +1,8 @@
 import { createSerialQueue } from "../utils/serialQueue.js";
-import { createDeviceStorage } from "../utils/userStorage.js";
+import { createDeviceStorage } from "../utils/jsonStorage.js";
 import { stopAllBackgroundUpdates } from "./locationUpdates.js";
 import { openTrackingSession } from "./openTrackingSession.js";
-import { INITIAL_SESSION_STATE } from "./sessionState.js";
+import { INITIAL_TRACKING_STATE } from "./trackingState.js";
 
 // Lets a background launch queue a position before Auth has restored the sign-in.
 const TRACKED_UID_KEY = "trackedUid";
@@ -19,7 +19,7 @@ export function createSessionManager(dependencies) {
     session = null;
     // The OS keeps location updates registered across launches, so they can run with no session.
     await (closingSession ? closingSession.close() : stopAllBackgroundUpdates(device));
-    onStateChange(INITIAL_SESSION_STATE);
+    onStateChange(INITIAL_TRACKING_STATE);
     await deviceStorage.writeJson(TRACKED_UID_KEY, null);
   }
 

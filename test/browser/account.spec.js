@@ -3,7 +3,7 @@ import { connectUsers, waitUntil } from "../support/emulator.js";
 import { EMPTY_CIRCLE_TEXT, EMPTY_MAP_TEXT, expect, test } from "./support/appFixtures.js";
 import {
   HOME,
-  listRecords,
+  listRecordsByField,
   readFix,
   readProfile,
   readShare,
@@ -56,7 +56,7 @@ test("acceptance check 12: a deleted account leaves every Circle, and its email 
   await expect(bobPhone.findText(EMPTY_CIRCLE_TEXT)).toBeVisible();
   expect(await readProfile(alice)).toBeNull();
   expect(await readFix(alice)).toBeNull();
-  expect(await listRecords("places", "ownerId", alice.uid)).toEqual([]);
+  expect(await listRecordsByField("places", "ownerId", alice.uid)).toEqual([]);
 
   await alicePhone.pressButton("Sign in");
   await alicePhone.submitSignIn(alice);

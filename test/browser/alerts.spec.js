@@ -4,8 +4,8 @@ import { EVENT_PAGE_SIZE } from "../../src/services/alertEventService.js";
 import { connectUsers, getAdminFirestore } from "../support/emulator.js";
 import { expect, test } from "./support/appFixtures.js";
 import {
-  listRecords,
-  offsetFromHome,
+  listRecordsByField,
+  getPointNorthOfHome,
   reportFix,
   saveHome,
   shareFromNodeClient,
@@ -17,7 +17,7 @@ const DEPARTURE_TITLE = "Bob left Home";
 const LOW_BATTERY_TITLE = "Bob’s battery is low";
 
 function listEvents(recipient) {
-  return listRecords("alertEvents", "recipientId", recipient.uid);
+  return listRecordsByField("alertEvents", "recipientId", recipient.uid);
 }
 
 /** Moves `member` from 500 m to 50 m, `ageMs` ago, and returns the push that reaches `phone`. */
@@ -166,7 +166,7 @@ test("a phone whose battery drops to 10% alerts its viewer", async ({ openApp, a
   await expect(alicePhone.findMapRow("Carol")).toContainText("11%");
 
   await carolPhone.setBattery(10);
-  await carolPhone.moveAfterThrottle(offsetFromHome(100));
+  await carolPhone.moveAfterThrottle(getPointNorthOfHome(100));
 
   await expect.poll(alicePhone.listPushTitles).toEqual(["Carol’s battery is low"]);
   await alicePhone.pressButton("Alerts, unread: 1");

@@ -1,7 +1,12 @@
 import { DEMO_PLACES } from "../../dev/demo/geography.js";
 import { connectUsers } from "../support/emulator.js";
 import { EMPTY_CIRCLE_TEXT, EMPTY_MAP_TEXT, expect, test } from "./support/appFixtures.js";
-import { listRecords, reportFix, shareFromNodeClient, watchHome } from "./support/serverState.js";
+import {
+  listRecordsByField,
+  reportFix,
+  shareFromNodeClient,
+  watchHome,
+} from "./support/serverState.js";
 
 test.beforeEach(async ({ alice, bob }) => {
   await connectUsers(alice, bob);
@@ -60,7 +65,7 @@ test("acceptance check 9: removal hides both people from each other and deletes 
   await expect(bobPhone.findText(EMPTY_CIRCLE_TEXT)).toBeVisible();
   await alicePhone.openTab("Places");
   await expect(alicePhone.findRow("Home")).toContainText("No alerts");
-  expect(await listRecords("placeAlerts", "ownerId", alice.uid)).toEqual([]);
+  expect(await listRecordsByField("placeAlerts", "ownerId", alice.uid)).toEqual([]);
   expect(await bobPhone.getPushes()).toEqual([]);
 });
 

@@ -4,8 +4,8 @@ import { connectUsers } from "../support/emulator.js";
 import { expect, test } from "./support/appFixtures.js";
 import {
   HOME,
-  listRecords,
-  offsetFromHome,
+  listRecordsByField,
+  getPointNorthOfHome,
   readFix,
   reportFix,
   saveHome,
@@ -36,33 +36,37 @@ test("acceptance check 11: only the newest offline fix is uploaded on reconnect"
 
   await phone.setOnline(false);
   await expect(phone.findText("You’re offline")).toBeVisible();
-  for (const distanceM of [500, 50, 600]) await phone.moveAfterThrottle(offsetFromHome(distanceM));
+  for (const distanceM of [500, 50, 600])
+    await phone.moveAfterThrottle(getPointNorthOfHome(distanceM));
   await phone.setOnline(true);
 
-  await expect.poll(() => readFix(bob)).toMatchObject(offsetFromHome(600));
+  await expect.poll(() => readFix(bob)).toMatchObject(getPointNorthOfHome(600));
   // Uploads are sequential, so any replayed fix would precede this one.
-  await phone.moveAfterThrottle(offsetFromHome(900));
-  await expect.poll(() => readFix(bob)).toMatchObject(offsetFromHome(900));
+  await phone.moveAfterThrottle(getPointNorthOfHome(900));
+  await expect.poll(() => readFix(bob)).toMatchObject(getPointNorthOfHome(900));
   await expect.poll(() => listUploadDistancesM(requests)).toEqual([0, 600, 900]);
 });
 
 test("passing through a place while offline gives no event", async ({ openApp, alice, bob }) => {
   await watchHome(alice, bob);
-  const position = { ...offsetFromHome(900), accuracyM: 10 };
+  const position = { ...getPointNorthOfHome(900), accuracyM: 10 };
   const phone = await openApp(bob, { phoneState: { position } });
   await phone.startSharing();
   await expect.poll(() => readFix(bob)).toMatchObject(position);
 
   await phone.setOnline(false);
-  for (const distanceM of [500, 50, 600]) await phone.moveAfterThrottle(offsetFromHome(distanceM));
+  for (const distanceM of [500, 50, 600])
+    await phone.moveAfterThrottle(getPointNorthOfHome(distanceM));
   await phone.setOnline(true);
-  await expect.poll(() => readFix(bob)).toMatchObject(offsetFromHome(600));
+  await expect.poll(() => readFix(bob)).toMatchObject(getPointNorthOfHome(600));
   // The low-battery event shows that the trigger has processed a later fix.
   await phone.setBattery(5);
-  await phone.moveAfterThrottle(offsetFromHome(900));
+  await phone.moveAfterThrottle(getPointNorthOfHome(900));
 
   const listEventTypes = async () =>
-    (await listRecords("alertEvents", "recipientId", alice.uid)).map(({ type }) => type).sort();
+    (await listRecordsByField("alertEvents", "recipientId", alice.uid))
+      .map(({ type }) => type)
+      .sort();
   await expect.poll(listEventTypes).toEqual(["accepted", "lowBattery"]);
 });
 
@@ -98,12 +102,12 @@ test("a pause made offline survives a restart, and the queued fix is discarded",
   await expect(alicePhone.findPin(bob)).toBeVisible();
 
   await bobPhone.setOnline(false);
-  await bobPhone.setPosition(offsetFromHome(500));
+  await bobPhone.setPosition(getPointNorthOfHome(500));
   await bobPhone.toggleSharing();
   await expect(bobPhone.sharingStatus).toContainText("Not in effect yet");
   await bobPhone.restartApp();
   await expect(bobPhone.sharingStatus).toContainText("Not in effect yet");
-  await bobPhone.moveAfterThrottle(offsetFromHome(600));
+  await bobPhone.moveAfterThrottle(getPointNorthOfHome(600));
   await bobPhone.setOnline(true);
 
   await expect(bobPhone.sharingStatus).toContainText("Paused");

@@ -1,6 +1,6 @@
 import { connectUsers } from "../support/emulator.js";
 import { expect, test } from "./support/appFixtures.js";
-import { HOME, listRecords, saveHome, watchHome } from "./support/serverState.js";
+import { HOME, listRecordsByField, saveHome, watchHome } from "./support/serverState.js";
 
 async function savePlaceAs(phone, name) {
   await phone.fillField("Place name", name);
@@ -9,7 +9,7 @@ async function savePlaceAs(phone, name) {
 }
 
 function listPlaces(owner) {
-  return listRecords("places", "ownerId", owner.uid);
+  return listRecordsByField("places", "ownerId", owner.uid);
 }
 
 test("a long press adds a place at the pressed point", async ({ openApp, alice }) => {
@@ -55,7 +55,7 @@ test("editing a place changes its name and radius", async ({ openApp, alice }) =
   await phone.pressRow("Home");
 
   await phone.pressButton("Edit place");
-  // A click lands in the middle of the slider's range of 100 to 2,000 m.
+  // A click selects the midpoint of the slider's range of 100 to 2,000 m.
   await phone.page.getByRole("slider", { name: "Radius" }).click();
   await savePlaceAs(phone, "Cabin");
 

@@ -1,7 +1,8 @@
 import { EMULATOR_PORTS, getEmulatorLinkBaseUrl } from "../../dev/emulatorClients.js";
 import { formatInviteCode } from "../../functions/domain/inviteCode.js";
+import { readRecord } from "../support/emulator.js";
 import { EMPTY_CIRCLE_TEXT, expect, test } from "./support/appFixtures.js";
-import { readProfile, readRecord } from "./support/serverState.js";
+import { readProfile } from "./support/serverState.js";
 
 test("acceptance check 5: a phone number is validated, opens the SMS composer and is not looked up", async ({
   openApp,

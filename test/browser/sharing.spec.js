@@ -6,7 +6,7 @@ import { connectUsers, getAdminFirestore } from "../support/emulator.js";
 import { expect, test } from "./support/appFixtures.js";
 import {
   NODE_DEVICE_ID,
-  offsetFromHome,
+  getPointNorthOfHome,
   readFix,
   readShare,
   reportFix,
@@ -85,14 +85,14 @@ test("a phone keeps uploading from the background", async ({ openApp, alice, bob
   await saveHome(alice);
   const alicePhone = await openApp(alice);
   const bobPhone = await openApp(bob, {
-    phoneState: { position: { ...offsetFromHome(500), accuracyM: 10 } },
+    phoneState: { position: { ...getPointNorthOfHome(500), accuracyM: 10 } },
   });
   await bobPhone.startSharing();
   await expect(alicePhone.findPin(bob)).toBeVisible();
   await expect(alicePhone.findMapRow("Bob")).not.toContainText("At Home");
 
   await bobPhone.setForeground(false);
-  await bobPhone.moveAfterThrottle(offsetFromHome(50));
+  await bobPhone.moveAfterThrottle(getPointNorthOfHome(50));
 
   await expect(alicePhone.findMapRow("Bob")).toContainText("At Home");
 });

@@ -30,7 +30,7 @@ test("acceptance check 10: holding SOS pushes the location to members and places
     await expect(phone.findText(SOS_TITLE)).toBeVisible();
     await expect(phone.findPin(alice)).toContainText("SOS");
   }
-  // The system log holds every URL, message and share that the app handed to the OS.
+  // The system log holds every URL, message and share that the app passed to the OS.
   expect(await alicePhone.getSystemLog()).toEqual([]);
   const urls = requests.map((request) => request.url());
   expect(urls.filter((url) => !url.includes("//127.0.0.1:"))).toEqual([]);

@@ -33,7 +33,7 @@ const excludeAlice = () => updateShare(bob, { viewerIds: [carol.uid] });
 const includeAlice = () => updateShare(bob, { viewerIds: [alice.uid, carol.uid] });
 
 describe("leaving while the owner is excluded", () => {
-  async function leaveWhileExcluded() {
+  async function reportDepartureWhileExcluded() {
     await excludeAlice();
     await deliverShareTrigger(bob);
     await reportFix(bob, 900);
@@ -43,12 +43,12 @@ describe("leaving while the owner is excluded", () => {
   }
 
   test("gives no departure", async () => {
-    await leaveWhileExcluded();
+    await reportDepartureWhileExcluded();
     expect(await listAlertTypes(alice)).toEqual([]);
   });
 
   test("does not stop later alerts", async () => {
-    await leaveWhileExcluded();
+    await reportDepartureWhileExcluded();
     await reportFix(bob, 50);
     expect(await listAlertTypes(alice)).toEqual(["arrive"]);
   });

@@ -91,7 +91,7 @@ describe("with an alert set", () => {
     expect(await listAlertTypes(alice)).toEqual(["arrive"]);
   });
 
-  test("a suppressed departure is sent after the window, with its true time", async () => {
+  test("a suppressed departure is sent after the window, with the crossing's occurredAt", async () => {
     await reportFixAtMinute(-1, 500);
     await reportFixAtMinute(0, 50);
     await reportFixAtMinute(4, 500);

@@ -132,7 +132,7 @@ describe("the fix", () => {
     expect(await readFix()).not.toHaveProperty("batteryPct");
   });
 
-  test("keeps its true time when stale", async () => {
+  test("keeps its recordedAt when stale", async () => {
     const recordedAtMs = Date.now() - DAY_MS;
     await startSos({ fix: createFix({ recordedAtMs }) });
     expect(await readFix()).toMatchObject({ recordedAtMs });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-/** Returns an in-memory AsyncStorage. Hand it to a second device to simulate a restart. */
+/** Returns an in-memory AsyncStorage. Pass it to a second device to simulate a restart. */
 export function createFakeStorage() {
   const values = new Map();
   return {

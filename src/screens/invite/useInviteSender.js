@@ -5,7 +5,7 @@ import { useRuntime } from "../../hooks/useRuntime.js";
 import { useSession } from "../../hooks/useSession.js";
 import { cancelInvite, createInvite } from "../../services/inviteService.js";
 
-/** Hands single-use invites to the OS, and cancels those that were not sent. */
+/** Passes single-use invites to the OS, and cancels those that were not sent. */
 export function useInviteSender() {
   const { t } = useTranslation();
   const { isolateText } = useFormatters();

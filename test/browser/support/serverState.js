@@ -11,11 +11,11 @@ export const NODE_DEVICE_ID = "node-client";
 /** Also the initial position of every simulated phone. */
 export const HOME = DEMO_PLACES.home.coordinate;
 
-export function offsetFromHome(northM) {
+export function getPointNorthOfHome(northM) {
   return offsetCoordinate(HOME, { northM });
 }
 
-export async function listRecords(collectionName, field, value) {
+export async function listRecordsByField(collectionName, field, value) {
   const query = getAdminFirestore().collection(collectionName).where(field, "==", value);
   return (await query.get()).docs.map(decodeSnapshot);
 }
@@ -35,7 +35,7 @@ export function readProfile({ uid }) {
 /** Uploads a fix `distanceM` north of HOME from the Node client of `member`. */
 export function reportFix(member, distanceM, fields = {}) {
   return uploadFix(member.firebase, member.uid, {
-    ...offsetFromHome(distanceM),
+    ...getPointNorthOfHome(distanceM),
     deviceId: NODE_DEVICE_ID,
     accuracyM: 10,
     batteryPct: 80,

@@ -16,7 +16,7 @@ function parseFixWrite(body) {
 /**
  * Starts a loopback proxy in front of the Firestore emulator. `committedFixes` lists the fix writes
  * that the emulator accepted. Each entry of `pendingFaults` applies to one later fix write:
- * "cutRequest", "cutResponse" (the write is committed) or "stall".
+ * "abortRequest", "abortResponse" (the write is committed) or "stall".
  */
 export async function startFaultProxy() {
   const committedFixes = [];
@@ -27,7 +27,7 @@ export async function startFaultProxy() {
     const fix = parseFixWrite(body);
     const fault = fix && pendingFaults.shift();
     if (fault === "stall") return;
-    if (fault === "cutRequest") return response.destroy();
+    if (fault === "abortRequest") return response.destroy();
 
     const upstream = await fetch(
       `http://${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}${request.url}`,
@@ -39,7 +39,7 @@ export async function startFaultProxy() {
     );
     const upstreamBody = await upstream.text();
     if (fix && upstream.ok) committedFixes.push(fix);
-    if (fault === "cutResponse") return response.destroy();
+    if (fault === "abortResponse") return response.destroy();
     response.writeHead(upstream.status).end(upstreamBody);
   }
 

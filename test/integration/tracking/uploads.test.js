@@ -65,7 +65,7 @@ test("acceptance check 11: after moving offline, only the newest fix is uploaded
 });
 
 test("a write that failed on the network is replaced, not replayed", async () => {
-  phone.proxy.pendingFaults.push(...Array(100).fill("cutRequest"));
+  phone.proxy.pendingFaults.push(...Array(100).fill("abortRequest"));
   for (const northM of [500, 50, 600]) await phone.moveTo(northM);
 
   phone.proxy.pendingFaults.length = 0;
@@ -74,8 +74,8 @@ test("a write that failed on the network is replaced, not replayed", async () =>
   expect(getDistancesFromHomeM(phone.proxy.committedFixes)).toEqual([600]);
 });
 
-test("a connection cut after the commit is retried without a refusal", async () => {
-  phone.proxy.pendingFaults.push("cutResponse");
+test("a connection aborted after the commit is retried without a refusal", async () => {
+  phone.proxy.pendingFaults.push("abortResponse");
 
   await phone.uploadFirstPosition(500);
 

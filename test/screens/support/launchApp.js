@@ -2,7 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import App from "../../../App.js";
 import { createRuntime } from "../../../src/createRuntime.js";
 import * as backButton from "../../../src/device/backButton.js";
-import { createUserStorage } from "../../../src/utils/userStorage.js";
+import { createUserStorage } from "../../../src/utils/jsonStorage.js";
 import { createFakeDevice } from "../../support/fakeDevice.js";
 import { createFakePlacesIndex } from "../../support/fakePlacesIndex.js";
 import { installFakeBackend } from "../../support/fakeBackend.js";

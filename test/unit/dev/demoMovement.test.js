@@ -9,7 +9,7 @@ jest.mock("../../../dev/demo/seedDemoFamily.js", () => ({ uploadDemoFix: jest.fn
 
 const FAMILY = { maya: { name: "maya" }, leo: { name: "leo" } };
 
-async function runForOneMinute() {
+async function runMovementForOneMinute() {
   jest.useFakeTimers();
   const stopMovement = startDemoMovement(FAMILY);
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
@@ -23,7 +23,7 @@ afterEach(() => {
 });
 
 test("Maya is inside School after one minute", async () => {
-  await runForOneMinute();
+  await runMovementForOneMinute();
   const [, coordinate] = uploadDemoFix.mock.calls.findLast(([member]) => member === FAMILY.maya);
   expect(getDistanceM(coordinate, DEMO_PLACES.school.coordinate)).toBeLessThan(
     DEFAULT_PLACE_RADIUS_M,
@@ -33,7 +33,7 @@ test("Maya is inside School after one minute", async () => {
 test("refused uploads continue without a log message", async () => {
   const logError = jest.spyOn(console, "error");
   uploadDemoFix.mockRejectedValue({ code: "permission-denied" });
-  await runForOneMinute();
+  await runMovementForOneMinute();
   expect(uploadDemoFix).toHaveBeenCalledTimes(8);
   expect(logError).not.toHaveBeenCalled();
 });

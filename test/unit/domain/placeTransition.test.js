@@ -59,7 +59,7 @@ describe("getPlaceTransition", () => {
 
   const trackOutside = [4, 9, 11, 30].map((minute) => [minute, 900]);
 
-  test("sends a deferred alert once, with its true time", () => {
+  test("sends a deferred alert once, with the crossing's occurredAt", () => {
     expect(listAlerts(trackOutside, JUST_ARRIVED)).toEqual(["leave@4"]);
   });
 

@@ -1,5 +1,5 @@
 import { advanceTime, startAppState } from "./stateFixture.js";
-import { createUserStorage } from "../../../src/utils/userStorage.js";
+import { createUserStorage } from "../../../src/utils/jsonStorage.js";
 import {
   MOM,
   MOM_WITH_SOS,
@@ -23,10 +23,10 @@ const NO_SNAPSHOTS = Object.fromEntries(
 );
 const OTHER_USER = { uid: "kim", email: "kim@example.com" };
 
-const startOnline = (records) => startAppState({ records: { ...STORED_RECORDS, ...records } });
+const startAppOnline = (records) => startAppState({ records: { ...STORED_RECORDS, ...records } });
 
 /** Ends `app` and starts it again offline. By default Auth has not reported a user yet. */
-async function restartOffline(app, { user, nowMs } = {}) {
+async function restartAppOffline(app, { user, nowMs } = {}) {
   app.stopLifecycle();
   await advanceTime();
   const records = { ...NO_SNAPSHOTS, user };
@@ -39,21 +39,21 @@ async function getUserKeys({ storage }) {
 
 describe("offline cold start", () => {
   test("shows the stored data before Auth responds", async () => {
-    const app = await restartOffline(await startOnline());
+    const app = await restartAppOffline(await startAppOnline());
     expect(app.getAppState().isReady).toBe(true);
     expect(app.getSessionState()).toMatchObject(STORED_RECORDS);
   });
 
   test("has no fix whose listener was denied", async () => {
-    const firstApp = await startOnline();
+    const firstApp = await startAppOnline();
     firstApp.backend.setRecords({ fixes: { mom: buildError("permission-denied") } });
-    const app = await restartOffline(firstApp);
+    const app = await restartAppOffline(firstApp);
     expect(app.getSessionState().fixes).toEqual({});
   });
 
   test("has no fix of an SOS that ended while the app was closed", async () => {
-    const firstApp = await startOnline({ connections: [MOM_WITH_SOS] });
-    const app = await restartOffline(firstApp, { nowMs: MOM_WITH_SOS.memberSosEndsAtMs });
+    const firstApp = await startAppOnline({ connections: [MOM_WITH_SOS] });
+    const app = await restartAppOffline(firstApp, { nowMs: MOM_WITH_SOS.memberSosEndsAtMs });
     expect(app.getSessionState().fixes).toEqual({});
   });
 });
@@ -68,15 +68,15 @@ describe("corrupt stored data", () => {
     ["fixes", { mom: buildFix({ lat: null }) }, {}],
     ["profile", "Sam", null],
   ])("ignores only the slice %s with the value %j", async (sliceName, value, expectedValue) => {
-    const firstApp = await startOnline();
+    const firstApp = await startAppOnline();
     await createUserStorage(firstApp.storage, USER.uid).writeJson(`session.${sliceName}`, value);
-    const state = (await restartOffline(firstApp)).getSessionState();
+    const state = (await restartAppOffline(firstApp)).getSessionState();
     expect(state[sliceName]).toEqual(expectedValue);
     expect(state.newestEvents).toEqual(STORED_RECORDS.newestEvents);
   });
 
   test("does not prevent a start if every value is truncated JSON", async () => {
-    const { storage, stopLifecycle } = await startOnline();
+    const { storage, stopLifecycle } = await startAppOnline();
     stopLifecycle();
     await advanceTime();
     for (const key of await storage.getAllKeys()) await storage.setItem(key, '{"id":');
@@ -87,7 +87,7 @@ describe("corrupt stored data", () => {
 
 describe("stored data of a user", () => {
   test("is not shown to another uid", async () => {
-    const app = await restartOffline(await startOnline(), { user: OTHER_USER });
+    const app = await restartAppOffline(await startAppOnline(), { user: OTHER_USER });
     expect(app.getSessionState()).toMatchObject({ profile: null, connections: null, places: null });
     expect(app.getSessionState().fixes).toEqual({});
   });
@@ -96,7 +96,7 @@ describe("stored data of a user", () => {
     ["on sign-out", null],
     ["when another user signs in", OTHER_USER],
   ])("is erased %s", async (title, user) => {
-    const app = await startOnline();
+    const app = await startAppOnline();
     expect(await getUserKeys(app)).not.toEqual([]);
     app.backend.setRecords({ user });
     await advanceTime();
@@ -104,21 +104,21 @@ describe("stored data of a user", () => {
   });
 
   test("is erased if the sign-in was revoked while the app was closed", async () => {
-    const app = await restartOffline(await startOnline(), { user: null });
+    const app = await restartAppOffline(await startAppOnline(), { user: null });
     expect(await getUserKeys(app)).toEqual([]);
   });
 
   test("opens no session at the next start after sign-out", async () => {
-    const firstApp = await startOnline();
+    const firstApp = await startAppOnline();
     firstApp.backend.setRecords({ user: null });
-    const app = await restartOffline(firstApp);
+    const app = await restartAppOffline(firstApp);
     expect(app.getAppState().session).toBeNull();
   });
 });
 
 describe("background launch", () => {
-  async function restartInBackground(user) {
-    const { storage, stopLifecycle } = await startOnline();
+  async function restartAppInBackground(user) {
+    const { storage, stopLifecycle } = await startAppOnline();
     stopLifecycle();
     await advanceTime();
     const app = await startAppState({ storage, isForeground: false, records: { user } });
@@ -128,13 +128,13 @@ describe("background launch", () => {
   }
 
   test("restarts the app, and keeps the stored data, if Auth finds no user", async () => {
-    const app = await restartInBackground(null);
+    const app = await restartAppInBackground(null);
     expect(app.getCalls("restartApp")).toHaveLength(1);
     expect(await getUserKeys(app)).not.toEqual([]);
   });
 
   test("erases the stored data on a later sign-out", async () => {
-    const app = await restartInBackground(USER);
+    const app = await restartAppInBackground(USER);
     app.backend.setRecords({ user: null });
     await advanceTime();
     expect(await getUserKeys(app)).toEqual([]);

@@ -1,4 +1,9 @@
-import { advanceTime, resetEnvironment, startPhone, startSharingPhone } from "./trackerFixture.js";
+import {
+  advanceTime,
+  installFakeClockAndServer,
+  startPhone,
+  startSharingPhone,
+} from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
 import { activateShare } from "../../../src/services/shareService.js";
 import { UID } from "../../support/fakeServer.js";
@@ -6,7 +11,7 @@ import { createPosition, START_MS } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {
-  server = resetEnvironment();
+  server = installFakeClockAndServer();
 });
 
 describe("a remote write", () => {
@@ -31,7 +36,7 @@ describe("a remote write", () => {
     await phone.moveTo(500);
 
     expect(phone.getBackgroundModes()).toEqual([]);
-    expect(phone.getStore()).toMatchObject({ sharingStatus: "paused", uploadError: null });
+    expect(phone.getStoreState()).toMatchObject({ sharingStatus: "paused", uploadError: null });
   });
 });
 
@@ -39,7 +44,7 @@ describe("while not sharing", () => {
   test("the own position is known with no OS updates running", async () => {
     const phone = await startPhone();
 
-    expect(phone.getStore().ownPosition).toMatchObject({ lat: 40, lng: -75 });
+    expect(phone.getStoreState().ownPosition).toMatchObject({ lat: 40, lng: -75 });
     expect(phone.isWatchingPosition()).toBe(false);
     expect(phone.getBackgroundModes()).toEqual([]);
   });
@@ -61,7 +66,7 @@ describe("two devices", () => {
     const tablet = await startPhone();
     await tablet.moveTo(5000);
 
-    expect(tablet.getStore().sharingStatus).toBe("otherDevice");
+    expect(tablet.getStoreState().sharingStatus).toBe("otherDevice");
     expect(server.fixes).toHaveLength(1);
   });
 
@@ -106,7 +111,7 @@ describe("permission", () => {
     await advanceTime();
 
     expect(server.share.state).toBe("off");
-    expect(phone.getStore()).toMatchObject({ sharingStatus: "off", ownPosition: null });
+    expect(phone.getStoreState()).toMatchObject({ sharingStatus: "off", ownPosition: null });
   });
 
   test("is rechecked when the foreground watch fails", async () => {
@@ -127,7 +132,7 @@ describe("permission", () => {
     await phone.tracker.requestForegroundPermission();
     await advanceTime(MINUTE_MS);
 
-    expect(phone.getStore().sharingStatus).toBe("off");
+    expect(phone.getStoreState().sharingStatus).toBe("off");
   });
 
   test("is required for activation", async () => {
@@ -144,7 +149,7 @@ describe("permission", () => {
     phone.setLocationPermission({ areServicesEnabled: false });
     await phone.tracker.refreshPermission();
 
-    expect(phone.getStore()).toMatchObject({
+    expect(phone.getStoreState()).toMatchObject({
       sharingStatus: "active",
       permission: { areServicesEnabled: false },
     });
@@ -163,7 +168,7 @@ describe("expiry", () => {
 
       await advanceTime(elapsedMs);
 
-      expect(phone.getStore().sharingStatus).toBe(expectedStatus);
+      expect(phone.getStoreState().sharingStatus).toBe(expectedStatus);
       expect(phone.getBackgroundModes()).toEqual(expectedModes);
     },
   );
@@ -174,7 +179,7 @@ describe("expiry", () => {
     await phone.tracker.setShareExpiry(null);
     await advanceTime(2 * HOUR_MS);
 
-    expect(phone.getStore().sharingStatus).toBe("active");
+    expect(phone.getStoreState().sharingStatus).toBe("active");
   });
 });
 

@@ -2,22 +2,22 @@ import {
   advanceTime,
   createPhone,
   killProcess,
-  resetEnvironment,
+  installFakeClockAndServer,
   startPhone,
   startSharingPhone,
 } from "./trackerFixture.js";
 import { HOUR_MS, MINUTE_MS } from "../../../functions/domain/time.js";
-import { clearUserStorage } from "../../../src/utils/userStorage.js";
+import { clearUserStorage } from "../../../src/utils/jsonStorage.js";
 import { UID } from "../../support/fakeServer.js";
 import { createPosition, getDistancesFromHomeM } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {
-  server = resetEnvironment();
+  server = installFakeClockAndServer();
 });
 
 describe("the background task", () => {
-  async function relaunchInBackground(phone, elapsedMs = MINUTE_MS) {
+  async function relaunchPhoneInBackground(phone, elapsedMs = MINUTE_MS) {
     const deviceOptions = await killProcess(phone, server);
     await advanceTime(elapsedMs);
     return createPhone({ ...deviceOptions, isForeground: false, position: null });
@@ -28,7 +28,7 @@ describe("the background task", () => {
   }
 
   test("has uploaded when it resolves, with no start()", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone());
+    const phone = await relaunchPhoneInBackground(await startSharingPhone());
 
     await runTask(phone, 500);
 
@@ -41,7 +41,7 @@ describe("the background task", () => {
     await advanceTime(MINUTE_MS);
     await offlinePhone.moveTo(500);
     offlinePhone.state.isOnline = true;
-    const phone = await relaunchInBackground(offlinePhone);
+    const phone = await relaunchPhoneInBackground(offlinePhone);
 
     await runTask(phone, 600);
 
@@ -49,7 +49,7 @@ describe("the background task", () => {
   });
 
   test("applies the policy across launches", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone());
+    const phone = await relaunchPhoneInBackground(await startSharingPhone());
 
     await runTask(phone, 20);
 
@@ -57,7 +57,7 @@ describe("the background task", () => {
   });
 
   test("waits for a throttle interval that is about to end", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone(), 14_500);
+    const phone = await relaunchPhoneInBackground(await startSharingPhone(), 14_500);
 
     const fixCountOnCompletion = runTask(phone, 500).then(() => server.fixes.length);
     await advanceTime(1000);
@@ -66,7 +66,7 @@ describe("the background task", () => {
   });
 
   test("resolves within 10 s when the upload stalls", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone());
+    const phone = await relaunchPhoneInBackground(await startSharingPhone());
     server.latencyMs = HOUR_MS;
     const onResolved = jest.fn();
 
@@ -77,10 +77,10 @@ describe("the background task", () => {
   });
 
   test("keeps the fix for the next launch when the sign-in cannot be restored", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone());
+    const phone = await relaunchPhoneInBackground(await startSharingPhone());
     server.signedInUid = null;
     await runTask(phone, 500);
-    const relaunchedPhone = await relaunchInBackground(phone);
+    const relaunchedPhone = await relaunchPhoneInBackground(phone);
 
     server.signedInUid = UID;
     await relaunchedPhone.tracker.handleBackgroundPositions([]);
@@ -89,10 +89,10 @@ describe("the background task", () => {
   });
 
   test("stops the OS updates when the sign-in has been missing for over an hour", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone());
+    const phone = await relaunchPhoneInBackground(await startSharingPhone());
     server.signedInUid = null;
     await runTask(phone, 500);
-    const relaunchedPhone = await relaunchInBackground(phone, HOUR_MS + 1);
+    const relaunchedPhone = await relaunchPhoneInBackground(phone, HOUR_MS + 1);
 
     await runTask(relaunchedPhone, 600);
 
@@ -101,7 +101,7 @@ describe("the background task", () => {
 
   test("stops the OS updates when the share expired with the process dead", async () => {
     const sharingPhone = await startSharingPhone({ expiresAtMs: Date.now() + HOUR_MS });
-    const phone = await relaunchInBackground(sharingPhone, HOUR_MS);
+    const phone = await relaunchPhoneInBackground(sharingPhone, HOUR_MS);
 
     await runTask(phone, 500);
 
@@ -117,7 +117,7 @@ describe("the background task", () => {
   });
 
   test("sets the Share off when it fails for a revoked permission", async () => {
-    const phone = await relaunchInBackground(await startSharingPhone());
+    const phone = await relaunchPhoneInBackground(await startSharingPhone());
     phone.setLocationPermission({ status: "denied" });
 
     await phone.tracker.handleBackgroundPositions([]);
@@ -126,7 +126,7 @@ describe("the background task", () => {
   });
 });
 
-describe("leaving the screen", () => {
+describe("when the UI is hidden", () => {
   test.each([
     ["the background", (phone) => phone.setForeground(false)],
     ["detach()", (phone) => phone.tracker.detach()],
@@ -148,7 +148,7 @@ describe("starting", () => {
 
     const phone = await startPhone({ ...deviceOptions, isOnline: false });
 
-    expect(phone.getStore()).toMatchObject({
+    expect(phone.getStoreState()).toMatchObject({
       sharingStatus: "active",
       share: { viewerIds: ["mom", "dad"] },
     });
@@ -161,7 +161,7 @@ describe("starting", () => {
 
     await advanceTime(1000);
 
-    expect(phone.getStore().sharingStatus).toBe("paused");
+    expect(phone.getStoreState().sharingStatus).toBe("paused");
   });
 
   describe.each(['{"deviceId":', "[]", '{"withdrawals":[null],"queuedPosition":{"lat":"x"}}'])(
@@ -178,7 +178,7 @@ describe("starting", () => {
         const phone = await restartWithCorruptRecord("trackerConsent");
 
         expect(phone.getBackgroundModes()).toEqual([]);
-        expect(phone.getStore().sharingStatus).toBe("otherDevice");
+        expect(phone.getStoreState().sharingStatus).toBe("otherDevice");
       });
 
       test("in the upload record, sharing continues", async () => {

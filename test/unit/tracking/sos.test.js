@@ -1,7 +1,7 @@
 import {
   advanceTime,
   killProcess,
-  resetEnvironment,
+  installFakeClockAndServer,
   startPhone,
   startSharingPhone,
 } from "./trackerFixture.js";
@@ -12,7 +12,7 @@ import { createPosition, START_MS } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {
-  server = resetEnvironment();
+  server = installFakeClockAndServer();
 });
 
 async function sendSos(phone) {
@@ -25,7 +25,7 @@ describe("sending", () => {
   test("the store shows the session once the server has it", async () => {
     const phone = await sendSos(await startPhone());
 
-    expect(phone.getStore().sos).toEqual({
+    expect(phone.getStoreState().sos).toEqual({
       status: "active",
       endsAtMs: START_MS + HOUR_MS,
       recipientIds: ["mom", "dad"],
@@ -40,7 +40,7 @@ describe("sending", () => {
 
     await sendSos(phone);
 
-    expect(phone.getStore().sos.status).toBe("active");
+    expect(phone.getStoreState().sos.status).toBe("active");
   });
 
   test("a recipient who is excluded during the SOS is no longer listed", async () => {
@@ -49,7 +49,7 @@ describe("sending", () => {
     await phone.tracker.removeSosRecipient("dad");
     await advanceTime();
 
-    expect(phone.getStore().sos.recipientIds).toEqual(["mom"]);
+    expect(phone.getStoreState().sos.recipientIds).toEqual(["mom"]);
   });
 
   test("does not wait for a position", async () => {
@@ -84,7 +84,7 @@ describe("sending", () => {
   test("offline, the store shows that it is not sent yet", async () => {
     const phone = await sendSos(await startPhone({ isOnline: false }));
 
-    expect(phone.getStore().sos).toMatchObject({ status: "sending", hasFailedAttempt: true });
+    expect(phone.getStoreState().sos).toMatchObject({ status: "sending", hasFailedAttempt: true });
   });
 
   test("offline, it survives a restart", async () => {
@@ -124,7 +124,7 @@ describe("sending", () => {
 
     const phone = await sendSos(await startPhone());
 
-    expect(phone.getStore().sos).toMatchObject({ status: "idle", hasFailedAttempt: true });
+    expect(phone.getStoreState().sos).toMatchObject({ status: "idle", hasFailedAttempt: true });
   });
 });
 
@@ -157,7 +157,7 @@ describe("while active", () => {
     server.updateSosSession({ acknowledgedByIds: ["dad"] });
     await advanceTime();
 
-    expect(phone.getStore().sos.acknowledgedByIds).toEqual(["dad"]);
+    expect(phone.getStoreState().sos.acknowledgedByIds).toEqual(["dad"]);
   });
 
   test("a pause keeps the fix", async () => {
@@ -181,7 +181,7 @@ describe("ending", () => {
 
       await advanceTime(HOUR_MS);
 
-      expect(phone.getStore().sos.status).toBe("idle");
+      expect(phone.getStoreState().sos.status).toBe("idle");
       expect(phone.getBackgroundModes()).toEqual(expectedModes);
     },
   );
@@ -192,7 +192,7 @@ describe("ending", () => {
 
     await phone.tracker.cancelSos();
 
-    expect(phone.getStore().sos.status).toBe("cancelling");
+    expect(phone.getStoreState().sos.status).toBe("cancelling");
   });
 
   test("offline, a cancellation survives a restart", async () => {

@@ -6,7 +6,7 @@ import { createPosition, START_MS } from "../../support/testPositions.js";
 export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
 /** Starts the fake clock at START_MS and returns a new fake server. Call it in `beforeEach`. */
-export function resetEnvironment() {
+export function installFakeClockAndServer() {
   jest.useFakeTimers({ now: START_MS });
   return installFakeServer();
 }
@@ -21,7 +21,7 @@ export function createPhone(deviceOptions) {
     device,
     tracker,
     getNotificationText,
-    getStore: tracker.store.getState,
+    getStoreState: tracker.store.getState,
     getBackgroundModes: () => Object.keys(device.controls.state.backgroundUpdates),
     /** Delivers a position to both the foreground watch and the background task. */
     async moveTo(northM) {

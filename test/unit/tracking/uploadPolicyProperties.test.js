@@ -51,19 +51,19 @@ function assertProperty(checkUploads) {
   fc.assert(property, { seed: 20270108, numRuns: 200 });
 }
 
-function getSmallestStep(values) {
+function getMinimumDelta(values) {
   return Math.min(...values.slice(1).map((value, index) => value - values[index]));
 }
 
 test("uploads are at least 15 s apart", () => {
   assertProperty((uploads) => {
-    expect(getSmallestStep(uploads.map(({ sentAtMs }) => sentAtMs))).toBeGreaterThanOrEqual(15_000);
+    expect(getMinimumDelta(uploads.map(({ sentAtMs }) => sentAtMs))).toBeGreaterThanOrEqual(15_000);
   });
 });
 
 test("each upload was recorded after the previous one", () => {
   assertProperty((uploads) => {
-    expect(getSmallestStep(uploads.map(({ position }) => position.recordedAtMs))).toBeGreaterThan(
+    expect(getMinimumDelta(uploads.map(({ position }) => position.recordedAtMs))).toBeGreaterThan(
       0,
     );
   });

@@ -1,7 +1,7 @@
 import {
   advanceTime,
   killProcess,
-  resetEnvironment,
+  installFakeClockAndServer,
   startPhone,
   startSharingPhone,
 } from "./trackerFixture.js";
@@ -11,7 +11,7 @@ import { createPosition, getDistancesFromHomeM, START_MS } from "../../support/t
 
 let server;
 beforeEach(() => {
-  server = resetEnvironment();
+  server = installFakeClockAndServer();
 });
 
 const getUploadSeconds = () =>
@@ -110,20 +110,20 @@ describe("cadence", () => {
 
   test("a position changes only the ownPosition slice of the store", async () => {
     const phone = await startSharingPhone();
-    const previousStore = phone.getStore();
+    const previousStore = phone.getStoreState();
     await advanceTime(1000);
 
     await phone.moveTo(100);
 
     const changedSlices = Object.keys(previousStore).filter(
-      (name) => phone.getStore()[name] !== previousStore[name],
+      (name) => phone.getStoreState()[name] !== previousStore[name],
     );
     expect(changedSlices).toEqual(["ownPosition"]);
   });
 });
 
 describe("offline", () => {
-  async function moveWhileOffline() {
+  async function queuePositionsOffline() {
     const phone = await startSharingPhone();
     phone.setOnline(false);
     for (const northM of [500, 50, 600]) {
@@ -133,14 +133,17 @@ describe("offline", () => {
     return phone;
   }
 
-  test("the store reports the problem", async () => {
-    const phone = await moveWhileOffline();
+  test('uploadError is "offline"', async () => {
+    const phone = await queuePositionsOffline();
 
-    expect(phone.getStore()).toMatchObject({ uploadError: "offline", lastUploadAtMs: START_MS });
+    expect(phone.getStoreState()).toMatchObject({
+      uploadError: "offline",
+      lastUploadAtMs: START_MS,
+    });
   });
 
   test("reconnecting uploads only the newest position, at once", async () => {
-    const phone = await moveWhileOffline();
+    const phone = await queuePositionsOffline();
 
     phone.setOnline(true);
     await advanceTime();
@@ -149,7 +152,7 @@ describe("offline", () => {
   });
 
   test("a missed connectivity event delays the upload by at most a minute", async () => {
-    const phone = await moveWhileOffline();
+    const phone = await queuePositionsOffline();
 
     phone.state.isOnline = true;
     await advanceTime(MINUTE_MS);
@@ -158,7 +161,7 @@ describe("offline", () => {
   });
 
   test("the queued position survives a restart", async () => {
-    const deviceOptions = await killProcess(await moveWhileOffline(), server);
+    const deviceOptions = await killProcess(await queuePositionsOffline(), server);
 
     await startPhone({ ...deviceOptions, isOnline: true, position: null });
 
@@ -173,12 +176,12 @@ describe("a refused upload", () => {
 
   test("stays reported through its retries, so the app shows one toast", async () => {
     const phone = await startSharingPhone();
-    const problems = new Set([phone.getStore().uploadError]);
-    phone.tracker.store.subscribe(({ uploadError }) => problems.add(uploadError));
+    const uploadErrors = new Set([phone.getStoreState().uploadError]);
+    phone.tracker.store.subscribe(({ uploadError }) => uploadErrors.add(uploadError));
 
     await advanceTime(10 * MINUTE_MS);
 
-    expect([...problems]).toEqual(["refused"]);
+    expect([...uploadErrors]).toEqual(["refused"]);
   });
 
   test("is retried once a minute when the backoff reaches its cap", async () => {
@@ -197,7 +200,7 @@ describe("a refused upload", () => {
     server.isRefusingFixes = false;
     await advanceTime(1000);
 
-    expect(phone.getStore()).toMatchObject({ uploadError: null, lastUploadAtMs: Date.now() });
+    expect(phone.getStoreState()).toMatchObject({ uploadError: null, lastUploadAtMs: Date.now() });
   });
 });
 
@@ -210,7 +213,7 @@ describe("a wrong clock", () => {
 
     const phone = await startSharingPhone();
 
-    expect(phone.getStore().uploadError).toBe("clock");
+    expect(phone.getStoreState().uploadError).toBe("clock");
   });
 
   test("stops blocking uploads once it is set back", async () => {
@@ -222,7 +225,7 @@ describe("a wrong clock", () => {
     await phone.moveTo(0);
 
     expect(server.fixes).toHaveLength(1);
-    expect(phone.getStore().uploadError).toBeNull();
+    expect(phone.getStoreState().uploadError).toBeNull();
   });
 
   test("a position recorded next year does not hide the next one", async () => {

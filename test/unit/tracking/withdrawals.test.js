@@ -1,7 +1,7 @@
 import {
   advanceTime,
   killProcess,
-  resetEnvironment,
+  installFakeClockAndServer,
   startPhone,
   startSharingPhone,
 } from "./trackerFixture.js";
@@ -10,10 +10,10 @@ import { createPosition } from "../../support/testPositions.js";
 
 let server;
 beforeEach(() => {
-  server = resetEnvironment();
+  server = installFakeClockAndServer();
 });
 
-async function goOfflineWithQueuedPosition() {
+async function startOfflinePhoneWithQueuedPosition() {
   const phone = await startSharingPhone();
   phone.setOnline(false);
   await advanceTime(MINUTE_MS);
@@ -21,7 +21,7 @@ async function goOfflineWithQueuedPosition() {
   return phone;
 }
 
-async function restartOnline(phone) {
+async function restartPhoneOnline(phone) {
   return startPhone({ ...(await killProcess(phone, server)), isOnline: true });
 }
 
@@ -29,17 +29,17 @@ describe("pausing", () => {
   test("changes the store before any request or storage write", async () => {
     const phone = await startSharingPhone();
 
-    const storing = phone.tracker.pauseSharing();
+    const pausePromise = phone.tracker.pauseSharing();
 
-    expect(phone.getStore()).toMatchObject({
+    expect(phone.getStoreState()).toMatchObject({
       sharingStatus: "paused",
       pendingWithdrawals: { isPausePending: true },
     });
-    await storing;
+    await pausePromise;
   });
 
   test("stops the OS location updates, also while offline", async () => {
-    const phone = await goOfflineWithQueuedPosition();
+    const phone = await startOfflinePhoneWithQueuedPosition();
 
     await phone.tracker.pauseSharing();
     await advanceTime();
@@ -71,10 +71,10 @@ describe("pausing", () => {
   });
 
   test("offline, it is delivered after a restart and the queued fix is discarded", async () => {
-    const phone = await goOfflineWithQueuedPosition();
+    const phone = await startOfflinePhoneWithQueuedPosition();
     await phone.tracker.pauseSharing();
 
-    await restartOnline(phone);
+    await restartPhoneOnline(phone);
 
     expect(server.share.state).toBe("paused");
     expect(server.fixes).toHaveLength(1);
@@ -93,21 +93,21 @@ describe("pausing", () => {
 
 describe("switching a viewer off", () => {
   test("offline, it is shown as pending", async () => {
-    const phone = await goOfflineWithQueuedPosition();
+    const phone = await startOfflinePhoneWithQueuedPosition();
 
     await phone.tracker.removeViewer("dad");
 
-    expect(phone.getStore()).toMatchObject({
+    expect(phone.getStoreState()).toMatchObject({
       share: { viewerIds: ["mom"], sosExcludedUserIds: ["dad"] },
       pendingWithdrawals: { viewerIds: ["dad"], sosRecipientIds: ["dad"] },
     });
   });
 
   test("offline, the viewer receives no further fix after a restart", async () => {
-    const phone = await goOfflineWithQueuedPosition();
+    const phone = await startOfflinePhoneWithQueuedPosition();
     await phone.tracker.removeViewer("dad");
 
-    await restartOnline(phone);
+    await restartPhoneOnline(phone);
 
     expect(server.fixes.map(({ viewerIds }) => viewerIds)).toEqual([["mom", "dad"], ["mom"]]);
   });
@@ -131,14 +131,14 @@ describe("the user's last choice takes precedence", () => {
   }
 
   test("an activation after an undelivered pause", async () => {
-    const { tracker, getStore } = await startSharingPhone();
+    const { tracker, getStoreState } = await startSharingPhone();
     await failWithdrawal(tracker.pauseSharing);
 
     await tracker.activateSharing({ viewerIds: ["mom"] });
     await advanceTime(MINUTE_MS);
 
     expect(server.share.state).toBe("active");
-    expect(getStore().sharingStatus).toBe("active");
+    expect(getStoreState().sharingStatus).toBe("active");
   });
 
   test("addViewer after an undelivered removeViewer", async () => {
@@ -176,7 +176,7 @@ describe("the user's last choice takes precedence", () => {
   });
 
   test("a withdrawal, when the addViewer after it failed", async () => {
-    const phone = await goOfflineWithQueuedPosition();
+    const phone = await startOfflinePhoneWithQueuedPosition();
     await phone.tracker.removeViewer("dad");
 
     await expect(phone.tracker.addViewer("dad")).rejects.toMatchObject({ code: "offline" });

@@ -1,11 +1,11 @@
 import { createStore } from "zustand/vanilla";
 import { logError } from "../utils/logError.js";
 import { createSerialQueue } from "../utils/serialQueue.js";
-import { createUserStorage } from "../utils/userStorage.js";
+import { createUserStorage } from "../utils/jsonStorage.js";
 import { discardEndedConsent } from "./consent.js";
 import { readStoredState, writeChangedRecords } from "./storedState.js";
 
-export const INITIAL_SESSION_STATE = {
+export const INITIAL_TRACKING_STATE = {
   // Persisted: the last known server documents.
   share: null,
   sosSession: null,
@@ -43,11 +43,11 @@ function hasNewViewer(previousShare, share) {
 }
 
 /** Loads the tracking state of `uid`. Every update is checked for ended consent and persisted. */
-export async function loadSessionState(device, uid) {
+export async function loadTrackingState(device, uid) {
   const userStorage = createUserStorage(device.storage, uid);
   const storedState = await readStoredState(userStorage);
   const store = createStore(() => ({
-    ...INITIAL_SESSION_STATE,
+    ...INITIAL_TRACKING_STATE,
     deviceId: device.random.createId(),
     ...storedState,
   }));
