@@ -10,3 +10,11 @@ test("groupEventsByDay splits at local midnight", () => {
 
   expect(sections.map((section) => section.data)).toEqual([[events[0], events[1]], [events[2]]]);
 });
+
+test("groupEventsByDay lists an arrival above the departure of the same fix", () => {
+  const events = ["leave", "arrive"].map((type) => ({ type, occurredAtMs: 1000 }));
+
+  const [{ data }] = groupEventsByDay(events);
+
+  expect(data.map(({ type }) => type)).toEqual(["arrive", "leave"]);
+});
