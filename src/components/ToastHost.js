@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { useTheme } from "../hooks/useTheme.js";
-import { floatingShadow, radius, spacing } from "../theme/layout.js";
+import { CONTROL_HEIGHT, floatingShadow, radius, spacing } from "../theme/layout.js";
 import AppText from "./AppText.js";
 import { CheckIcon, CircleAlertIcon } from "./icons.js";
 
@@ -26,7 +26,8 @@ const toastConfig = {
 
 export default function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  // Below the header, so that a toast never covers the Map's SOS button or sharing switch.
+  return <Toast config={toastConfig} topOffset={insets.top + CONTROL_HEIGHT + spacing.lg} />;
 }
 
 const styles = StyleSheet.create({

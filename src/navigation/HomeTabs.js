@@ -40,7 +40,7 @@ export default function HomeTabs() {
 
   const sosBadgeOptions = hasSosSender && {
     tabBarBadge: "!",
-    tabBarBadgeStyle: { backgroundColor: colors.sosFill, color: colors.onFill, fontWeight: "700" },
+    tabBarBadgeStyle: [styles.badge, { backgroundColor: colors.sosFill, color: colors.onFill }],
     tabBarAccessibilityLabel: joinDetails(t("map.title"), t("sos.title")),
   };
 
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     lineHeight: 15,
     fontWeight: "600",
   },
+  badge: { top: -5, end: -12, fontWeight: "700" },
   overlay: { position: "absolute" },
   hidden: { display: "none" },
 });

@@ -66,7 +66,7 @@ describe("invitation", () => {
   test.each([
     ["invite-not-found", undefined, "Invitation not found"],
     ["invite-expired", undefined, "This invitation has expired"],
-    ["invite-used", undefined, "This invitation was already used"],
+    ["invite-used", undefined, "Invitation already used"],
     ["already-connected", undefined, "Already connected"],
     ["connection-limit-exceeded", "self", "Your circle is full"],
     ["connection-limit-exceeded", "inviter", "Their circle is full"],

@@ -54,7 +54,7 @@ export default function WelcomeScreen({ navigation }) {
             style={floatingShadow}
           />
         </View>
-        <View style={styles.summary}>
+        <View style={[styles.summary, isNarrow && styles.narrowSummary]}>
           <View style={styles.brand}>
             <Image source={logoImage} style={styles.logo} />
             <AppText variant="title">{t("common.appName")}</AppText>
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   topButtons: { position: "absolute", end: spacing.lg, flexDirection: "row", gap: spacing.sm },
   privacyButton: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
   summary: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  narrowSummary: { gap: spacing.md, marginTop: -spacing.lg },
   brand: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   logo: { width: 36, height: 36 },
   footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },

@@ -15,6 +15,8 @@ import MapTopBar from "./MapTopBar.js";
 import MemberDetailSheet from "./MemberDetailSheet.js";
 import MemberListSheet from "./MemberListSheet.js";
 
+const MIN_VISIBLE_MAP_HEIGHT = 230;
+const MIN_LIST_HEIGHT = 104;
 const MAX_LIST_HEIGHT = 248;
 const MAX_DETAIL_HEIGHT = 480;
 const DETAIL_HEIGHT_WITHOUT_FIX = 340;
@@ -50,7 +52,15 @@ export default function MapScreen({ navigation, route }) {
 
   const overlayTop = insets.top + spacing.sm;
   const tabBarHeight = TAB_BAR_HEIGHT + insets.bottom;
-  const listHeight = Math.min(MAX_LIST_HEIGHT, Math.round(frame.height * 0.32));
+  // On a small screen the list shrinks under a tall notice, so that the pins stay visible.
+  const availableHeight = frame.height - overlayTop - overlayHeight - tabBarHeight;
+  const listHeight = Math.round(
+    Math.min(
+      MAX_LIST_HEIGHT,
+      frame.height * 0.32,
+      Math.max(MIN_LIST_HEIGHT, availableHeight - MIN_VISIBLE_MAP_HEIGHT),
+    ),
+  );
   const detailHeight = Math.min(
     hasSelectedFix ? MAX_DETAIL_HEIGHT : DETAIL_HEIGHT_WITHOUT_FIX,
     Math.round(frame.height * 0.6),

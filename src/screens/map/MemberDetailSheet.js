@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Button from "../../components/Button.js";
 import { UserMinusIcon } from "../../components/icons.js";
 import OfflineBanner from "../../components/OfflineBanner.js";
 import ReceivedSosCard from "../../components/ReceivedSosCard.js";
@@ -37,7 +38,9 @@ export default function MemberDetailSheet({ connection, height, onClose }) {
             {connection ? (
               <MemberDetail connection={connection} onRemoved={onClose} />
             ) : (
-              <StateMessage icon={UserMinusIcon} title={t("member.notConnected")} />
+              <StateMessage icon={UserMinusIcon} title={t("member.notConnected")}>
+                <Button label={t("map.showEveryone")} variant="tinted" onPress={onClose} />
+              </StateMessage>
             )}
           </SliceGate>
         </View>

@@ -24,7 +24,9 @@ export default function SosScreen() {
       {status === "cancelling" && (
         <Notice title={t("sos.cancelling.title")} message={t("sos.cancelling.message")} />
       )}
-      {isRefused && <Notice tone="danger" title={t("sos.notSent")} />}
+      {isRefused && (
+        <Notice tone="danger" title={t("sos.notSent")} message={t("sos.notSentMessage")} />
+      )}
       {status === "idle" || status === "cancelling" ? (
         <SliceGate sliceNames={["connections"]}>
           <SosTrigger onHoldChange={setIsHolding} />
