@@ -21,11 +21,14 @@ export function startServerProcess({ command, args, env, readyText }) {
         return;
       }
       startupOutput += `${line}\n`;
-      isReady = line.includes(readyText);
-      if (isReady) resolve();
+      if (line.includes(readyText)) resolve();
     }
     createInterface({ input: child.stdout }).on("line", handleLine);
     createInterface({ input: child.stderr }).on("line", handleLine);
+  });
+  // Set asynchronously, so that the remaining lines of the ready message are not printed.
+  ready.then(() => {
+    isReady = true;
   });
   const exited = once(child, "close").then(() => (isReady ? "" : startupOutput));
 
