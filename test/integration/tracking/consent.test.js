@@ -35,7 +35,7 @@ test("a pause deletes the fix and records the user's intent", async () => {
 
   await deliverPause(phone);
 
-  expect(await readRecord(`locationFixes/${users.sharer.uid}`)).toBeUndefined();
+  expect(await readRecord(`locationFixes/${users.sharer.uid}`)).toBeNull();
   expect(await readRecord(`users/${users.sharer.uid}`)).toMatchObject({ sharingEnabled: false });
 });
 
