@@ -33,6 +33,13 @@ export function createTracker({ firebase, device, getNotificationText }) {
     return permission;
   }
 
+  async function requestForegroundPermission() {
+    const permission = await recordPermission(await device.location.requestForegroundPermission());
+    // Not awaited, because the first position can take many seconds.
+    sessions.getOpenSession()?.refreshOwnPosition().catch(logError);
+    return permission;
+  }
+
   return {
     store,
     start: sessions.startSession,
@@ -46,8 +53,7 @@ export function createTracker({ firebase, device, getNotificationText }) {
       ),
 
     refreshPermission: () => device.location.getPermission().then(recordPermission),
-    requestForegroundPermission: () =>
-      device.location.requestForegroundPermission().then(recordPermission),
+    requestForegroundPermission,
     requestBackgroundPermission: () =>
       device.location.requestBackgroundPermission().then(recordPermission),
     refreshOwnPosition: async () => (await sessions.waitForSession())?.refreshOwnPosition() ?? null,

@@ -206,4 +206,10 @@ describe("permissions primer", () => {
     expect(screen.getByText("Sharing is off – permission needed")).toBeOnTheScreen();
     expect(getButton("Ana Reyes")).toBeOnTheScreen();
   });
+
+  test("leads to a Map with the user's position once location is granted", async () => {
+    await launchApp(firstLaunch);
+    await pressButton("Continue");
+    expect(screen.getByLabelText("Your location")).toBeOnTheScreen();
+  });
 });

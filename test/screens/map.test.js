@@ -127,6 +127,18 @@ describe("camera", () => {
     expect(Math.min(...latitudes)).toBeCloseTo(40);
     expect(Math.max(...latitudes)).toBeCloseTo(41);
   });
+
+  test.each([
+    ["requests location permission with no pin", {}, "whileInUse"],
+    ["requests no permission with a pin", { mom: buildFix() }, "undetermined"],
+  ])('"Show everyone" %s', async (title, fixes, expectedStatus) => {
+    const app = await launchApp({
+      records: { fixes },
+      locationPermission: { status: "undetermined" },
+    });
+    await pressButton("Show everyone");
+    expect(app.state.locationPermission.status).toBe(expectedStatus);
+  });
 });
 
 describe("member row", () => {

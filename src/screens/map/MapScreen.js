@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "../../components/IconButton.js";
-import { LocateFixedIcon, XIcon } from "../../components/icons.js";
+import { XIcon } from "../../components/icons.js";
 import { useConnection } from "../../hooks/useMembers.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
 import { useSessionStore } from "../../hooks/useSession.js";
@@ -14,6 +14,7 @@ import MapNotices from "./MapNotices.js";
 import MapTopBar from "./MapTopBar.js";
 import MemberDetailSheet from "./MemberDetailSheet.js";
 import MemberListSheet from "./MemberListSheet.js";
+import RecenterButton from "./RecenterButton.js";
 
 const MIN_VISIBLE_MAP_HEIGHT = 230;
 const MIN_LIST_HEIGHT = 104;
@@ -96,12 +97,8 @@ export default function MapScreen({ navigation, route }) {
         </>
       ) : (
         <>
-          <IconButton
-            icon={LocateFixedIcon}
-            label={t("map.showEveryone")}
-            color="accent"
-            isFloating
-            onPress={showEveryone}
+          <RecenterButton
+            onRecenter={showEveryone}
             style={[styles.recenterButton, { bottom: bottomInset + spacing.lg }]}
           />
           <View
