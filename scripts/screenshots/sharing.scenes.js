@@ -77,6 +77,17 @@ test("refused uploads", async ({ openScene, family }) => {
   await scene.captureScreen("map-upload-refused");
 });
 
+test("location not requested yet", async ({ openScene, newUser }) => {
+  const scene = await openScene({
+    user: newUser,
+    phoneState: { locationPermission: "undetermined" },
+  });
+  await scene.captureScreen("map-no-location");
+  await scene.openTab("places.title");
+  await scene.pressButton("places.add");
+  await scene.captureScreen("place-editor-no-location");
+});
+
 test("notifications off", async ({ openScene, family }) => {
   const scene = await openScene({
     user: family.ana,

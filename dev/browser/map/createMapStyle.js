@@ -26,7 +26,8 @@ function unwrapRing(ring) {
 
 function createWorldSource() {
   const [{ geometry }] = feature(worldTopology, "land").features;
-  const coordinates = geometry.coordinates.map((polygon) => polygon.map(unwrapRing));
+  // Holes are omitted, because unwrapping can move the outer ring 360° away from them.
+  const coordinates = geometry.coordinates.map(([outerRing]) => [unwrapRing(outerRing)]);
   return { type: "geojson", data: { ...geometry, coordinates } };
 }
 
