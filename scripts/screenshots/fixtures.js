@@ -45,7 +45,6 @@ function createSceneControls({ page, answerDialog, restartApp }, t, outputDirect
       page.getByLabel(t(key, values), { exact: true }).last().fill(text),
     chooseInDialog: (key) => answerDialog(t(key)),
     waitForText,
-    goBack: () => page.getByLabel(/back$/i).filter({ visible: true }).last().click(),
     async restartWithSlices({ uid }, slices) {
       for (const [name, value] of Object.entries(slices)) {
         const entry = [`user:${uid}:session.${name}`, JSON.stringify(value)];

@@ -44,7 +44,6 @@ export function createAppControls(phone) {
     toggleSharing,
     pressRow: (name) => locators.findRow(name).click(),
     openTab: (name) => locators.findTab(name).click(),
-    goBack: () => page.getByLabel(/back$/i).filter({ visible: true }).click(),
     openInbox: () => pressButton(/^Alerts/),
     listPushTitles: async () => (await phone.getPushes()).map(({ title }) => title),
 

@@ -48,6 +48,16 @@ function createPhoneControls(page) {
     systemDialog,
     answerDialog: (name) => systemDialog.getByRole("button", { name, exact: true }).click(),
     waitForMap: () => visibleMap.and(page.locator('[aria-busy="false"]')).waitFor(),
+    async goBack() {
+      const button = await page
+        .getByLabel(/back$/i)
+        .filter({ visible: true })
+        .last()
+        .elementHandle();
+      await button.click();
+      // The browser's header navigates one animation frame after the click.
+      await button.waitForElementState("hidden");
+    },
     async restartApp(changes = {}) {
       await setState(changes);
       await page.reload();
