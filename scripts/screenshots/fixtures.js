@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
 import { closeDemoFamily, seedDemoFamily } from "../../dev/demo/seedDemoFamily.js";
+import { PROJECT_ID } from "../../dev/emulatorClients.js";
 import { isRightToLeftLanguage, resolveLanguage } from "../../functions/domain/languages.js";
 import { createI18n } from "../../src/i18n/createI18n.js";
 import { updateLanguage } from "../../src/services/profileService.js";
@@ -62,7 +63,18 @@ function createSceneControls({ page, answerDialog, restartApp }, t, outputDirect
   };
 }
 
+// The emulator keeps the listeners of closed pages, and their cost grows with the document count.
+async function clearFirestoreAfterScene({}, provideFixture) {
+  await provideFixture();
+  const emulatorUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1`;
+  await fetch(`${emulatorUrl}/projects/${PROJECT_ID}/databases/(default)/documents`, {
+    method: "DELETE",
+  });
+}
+
 export const test = browserTest.extend({
+  emptyFirestore: [clearFirestoreAfterScene, { auto: true }],
+
   async family({}, provideFixture) {
     const family = await seedDemoFamily(`.${randomUUID().slice(0, 4)}`);
     await provideFixture(family);

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import { startSharing, test } from "./fixtures.js";
 
 function interceptUploads({ page }, handleRoute) {
@@ -74,6 +75,7 @@ test("refused uploads", async ({ openScene, family }) => {
   await interceptUploads(scene, (route) => route.fulfill(refusal));
   await startSharing(scene);
   await scene.waitForText("notices.uploadRefused.message");
+  await expect(scene.page.getByText(scene.t("sharing.uploadRefused"))).not.toBeInViewport();
   await scene.captureScreen("map-upload-refused");
 });
 
